@@ -107,6 +107,7 @@ func loadNeighbourhoods() []*entry {
 		if row["radius_km"] != "" {
 			neighbourhood.radiusKm = row.mustParseFloat("radius_km")
 		}
+		neighbourhood.Precision = cmp.Or(Precision(row["precision"]), PrecisionLocality)
 		neighbourhoods = append(neighbourhoods, neighbourhood)
 	}
 	return neighbourhoods

@@ -64,6 +64,14 @@ func TestGeocodeAddressPrefersLocalityToLandmark(t *testing.T) {
 	})
 }
 
+func TestGeocodeAddressPrefersLocalityToLocalGovernmentArea(t *testing.T) {
+	t.Parallel()
+	assertBestMatches(t, PrecisionLocality, map[string]string{
+		"Akute, Ifo L.G.A., Ogun State":     "Akute, Ogun",
+		"Phase 4 Kubwa, Bwari Area Council": "Kubwa, FCT",
+	})
+}
+
 func TestGeocodeAddressFallsBackToLandmark(t *testing.T) {
 	t.Parallel()
 	assertBestMatches(t, PrecisionLocality, map[string]string{
@@ -158,6 +166,11 @@ func TestGeocodeAddressReturnsRegionForLargeCityAlone(t *testing.T) {
 		"Surulere, Ilorin, Kwara":     "Ilorin, Kwara",
 		"UBA, Maiduguri, Borno State": "Maiduguri, Borno",
 	})
+}
+
+func TestGeocodeAddressReturnsRegionForWideDistrict(t *testing.T) {
+	t.Parallel()
+	assertBestMatches(t, PrecisionRegion, map[string]string{"Eleko junction, Ibeju-Lekki, Lagos": "Ibeju-Lekki, Lagos"})
 }
 
 func TestGeocodeAddressReturnsRegionForStateAlone(t *testing.T) {

@@ -5,6 +5,8 @@ import "slices"
 const (
 	maxPlaceNameTokens  = 4
 	maxStreetTypeOffset = 2
+	// maxMatchCount bounds resolveMatches, which is quadratic.
+	maxMatchCount = 6
 )
 
 // nameMatch is a name found in an address, with every place that has that name.
@@ -12,24 +14,24 @@ type nameMatch struct {
 	entries []*entry
 	// isAmbiguous marks one of ambiguousNames.
 	isAmbiguous bool
-	// isFallback marks a landmark or a misspelling, which counts only if no locality is named.
+	// isFallback marks an indirect reference or a misspelling, used only if no locality is named.
 	isFallback bool
 }
 
-// matchNames returns the place names in address, in order, except those in street names.
+// matchNames returns the last place names in address, in order, except those in street names.
 func (g *gazetteer) matchNames(address string) []nameMatch {
 	var matches []nameMatch
 	for _, tokens := range tokenizeAddress(address) {
 		for start := 0; start < len(tokens); {
 			match, end := g.matchLongestName(tokens, start)
 			if len(match.entries) > 0 && !isInStreetName(tokens[end:]) {
-				match.isFallback = match.isFallback || isLandmark(tokens[:start], tokens[end:])
+				match.isFallback = match.isFallback || isIndirectReference(tokens[:start], tokens[end:])
 				matches = append(matches, match)
 			}
 			start = end
 		}
 	}
-	return matches
+	return matches[max(0, len(matches)-maxMatchCount):]
 }
 
 // matchLongestName returns the match at tokens[start], which may have no entries, and the index
@@ -59,9 +61,10 @@ func isInStreetName(following []string) bool {
 	})
 }
 
-func isLandmark(preceding, following []string) bool {
+// isIndirectReference reports whether a name is that of a landmark or a local government area.
+func isIndirectReference(preceding, following []string) bool {
 	if len(preceding) > 0 && landmarkPrepositions[preceding[len(preceding)-1]] {
 		return true
 	}
-	return len(following) > 0 && buildingTypes[following[0]]
+	return len(following) > 0 && (buildingTypes[following[0]] || councilTypes[following[0]])
 }

@@ -24,6 +24,9 @@ var buildingTypes = newWordSet(`bank hotel hotels house lodge plaza mall hall to
 	church mosque school college hospital clinic pharmacy filling petrol park motor garage square
 	liaison kitchen restaurant stores`)
 
+// councilTypes follow the name of a local government area, which is wider than the town it is named after.
+var councilTypes = newWordSet(`lga lg lcda local council`)
+
 // ambiguousNames are also ordinary words, personal or company names, or districts of many towns.
 // They match only inside another place that the address names. Each is a key from buildKey.
 var ambiguousNames = newWordSet(`uba sare song tube lame obi isa sade sani mani boi awe awo ui
