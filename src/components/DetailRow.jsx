@@ -1,0 +1,31 @@
+import { StyleSheet, View } from 'react-native';
+
+import { spacing } from '../theme';
+import { Amount, AppText } from './AppText';
+
+/** A label with a `value` or an `amountKobo`. A value that does not fit moves to its own line. */
+export function DetailRow({ label, value, amountKobo, isTotal = false, color }) {
+  const valueProps = { variant: isTotal ? 'heading' : 'bodyStrong', color, style: styles.value };
+  return (
+    <View style={styles.row}>
+      <AppText
+        variant={isTotal ? 'bodyStrong' : 'body'}
+        color={isTotal ? 'text' : 'textSecondary'}
+        style={styles.label}
+      >
+        {label}
+      </AppText>
+      {amountKobo === undefined ? (
+        <AppText {...valueProps}>{value}</AppText>
+      ) : (
+        <Amount kobo={amountKobo} {...valueProps} />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.md },
+  label: { flexShrink: 1 },
+  value: { flexGrow: 1, flexShrink: 1, textAlign: 'right' },
+});
