@@ -1,0 +1,12 @@
+import { createElement } from 'react';
+import { AppRegistry } from 'react-native';
+
+import { name as appName } from './app.json';
+import { App } from './src/App';
+import { nativePlatform } from './src/platform';
+
+function Root() {
+  return createElement(App, { platform: nativePlatform });
+}
+
+AppRegistry.registerComponent(appName, () => Root);

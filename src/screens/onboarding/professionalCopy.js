@@ -1,0 +1,15 @@
+/** The wording that differs between the two kinds of professional. */
+export const PROFESSIONAL_COPY = {
+  artisan: {
+    profileTitle: 'Trades and service area',
+    locationLabel: 'Where are you based?',
+    radiusLabel: 'How far will you travel? (km)',
+    workNoun: 'jobs',
+  },
+  supplier: {
+    profileTitle: 'Shop and delivery area',
+    locationLabel: 'Where is your shop?',
+    radiusLabel: 'How far do you deliver? (km)',
+    workNoun: 'requests',
+  },
+};
