@@ -1,0 +1,27 @@
+const UNTRANSPILED_PACKAGES = [
+  '@?react-native',
+  '@react-navigation',
+  '@shopify/flash-list',
+  'victory-(?!vendor)',
+  'standard-navigation',
+];
+
+function createPhoneProject(platform) {
+  return {
+    displayName: platform,
+    preset: '@react-native/jest-preset',
+    haste: { defaultPlatform: platform, platforms: ['android', 'ios', 'native'] },
+    roots: ['<rootDir>/src'],
+    setupFilesAfterEnv: ['<rootDir>/src/testing/setup.js'],
+    transform: { '\\.jsx$': 'babel-jest' },
+    transformIgnorePatterns: [`node_modules/(?!${UNTRANSPILED_PACKAGES.join('|')})`],
+  };
+}
+
+module.exports = {
+  projects: [
+    createPhoneProject('android'),
+    createPhoneProject('ios'),
+    { displayName: 'scripts', testMatch: ['<rootDir>/scripts/**/*.test.js'] },
+  ],
+};
