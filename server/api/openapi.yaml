@@ -3230,10 +3230,11 @@ components:
 
     Quantity:
       type: number
+      format: quantity
       description: At most 3 decimals.
       minimum: 0.001
       maximum: 1000000
-      x-error-message: Enter a quantity above 0 and up to 1,000,000.
+      x-error-message: Enter a quantity from 0.001 to 1,000,000, with up to 3 decimals.
       x-go-type: money.Quantity
       x-go-type-import: { path: ulofix/server/internal/money }
 

@@ -1,0 +1,105 @@
+// Command dev runs the API and the worker with stand-ins, on a local database that it creates and seeds.
+package main
+
+import (
+	"cmp"
+	"context"
+	"crypto/rand"
+	"errors"
+	"flag"
+	"fmt"
+	"os"
+	"os/signal"
+	"path/filepath"
+	"strconv"
+	"strings"
+	"syscall"
+
+	"golang.org/x/sync/errgroup"
+
+	"ulofix/server/dev/devdatabase"
+	"ulofix/server/dev/devserver"
+	"ulofix/server/dev/smtpsink"
+	"ulofix/server/internal/config"
+	"ulofix/server/internal/database"
+)
+
+const maxDatabaseConnections = 16
+
+func main() {
+	shouldSeed := flag.Bool("seed", true, "add the sample data if it is absent")
+	isEphemeral := flag.Bool("ephemeral", false, "use a new database and media directory, and remove them on exit")
+	flag.Parse()
+	if err := run(*shouldSeed, *isEphemeral); err != nil {
+		fmt.Fprintln(os.Stderr, err)
+		os.Exit(1)
+	}
+}
+
+func run(shouldSeed, isEphemeral bool) error {
+	ctx, stop := signal.NotifyContext(context.Background(), os.Interrupt, syscall.SIGTERM)
+	defer stop()
+
+	address, err := devdatabase.ParseAddress(devdatabase.GetPostgresURL())
+	if err != nil {
+		return err
+	}
+	if isEphemeral {
+		address = address.WithName(address.GetName() + "_" + strings.ToLower(rand.Text()[:8]))
+	}
+	if err := address.CreateIfAbsent(ctx); err != nil {
+		return err
+	}
+
+	err = runServer(ctx, address, shouldSeed)
+	if isEphemeral {
+		return errors.Join(err, address.DropIfPresent(context.Background()), os.RemoveAll(getMediaDirectory(address)))
+	}
+	return err
+}
+
+func runServer(ctx context.Context, address devdatabase.Address, shouldSeed bool) error {
+	server, err := createServer(address)
+	if err != nil {
+		return err
+	}
+	defer server.Close()
+	if err := server.Redis.Ping(ctx).Err(); err != nil {
+		return fmt.Errorf("the Redis server is unreachable at %s; start it or set REDIS_URL: %w", server.Redis.Options().Addr, err)
+	}
+	if _, err := server.OpenAdminSession(ctx, devserver.AdminEmail); err != nil {
+		return err
+	}
+
+	group, ctx := errgroup.WithContext(ctx)
+	group.Go(func() error { return server.ServeAPI(ctx, server.Listener) })
+	group.Go(func() error { return server.Worker.Run(ctx) })
+	fmt.Println("API listening on", server.URL)
+	return group.Wait()
+}
+
+func createServer(address devdatabase.Address) (*devserver.Server, error) {
+	port, err := strconv.Atoi(cmp.Or(os.Getenv("PORT"), "4000"))
+	if err != nil {
+		return nil, fmt.Errorf("parse PORT: %w", err)
+	}
+	if err := database.MigrateUp(address.String()); err != nil {
+		return nil, err
+	}
+	return devserver.New(devserver.Options{
+		Database:       config.Database{URL: address.String(), MaxConnections: maxDatabaseConnections},
+		RedisURL:       devdatabase.GetRedisURL(),
+		RedisNamespace: address.GetName(),
+		Port:           port,
+		MediaDirectory: getMediaDirectory(address),
+		OnEmail:        printEmail,
+	})
+}
+
+func getMediaDirectory(address devdatabase.Address) string {
+	return filepath.Join(".data", address.GetName())
+}
+
+func printEmail(email smtpsink.Email) {
+	fmt.Printf("Email to %s: %s\n", email.To, email.Subject)
+}

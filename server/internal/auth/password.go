@@ -1,0 +1,36 @@
+package auth
+
+import (
+	"fmt"
+	"unicode/utf8"
+
+	"golang.org/x/crypto/bcrypt"
+
+	"ulofix/server/internal/apperror"
+)
+
+const (
+	minPasswordCharacters = 8
+	maxPasswordBytes      = 72
+)
+
+// HashPassword checks the length of a new password and returns its bcrypt hash.
+func HashPassword(password string, cost int) (string, error) {
+	if utf8.RuneCountInString(password) < minPasswordCharacters {
+		return "", apperror.NewInvalidField("invalid_password", "password", "Use at least 8 characters.")
+	}
+	if len(password) > maxPasswordBytes {
+		return "", apperror.NewInvalidField("invalid_password", "password", "That password is too long. Choose a shorter one.")
+	}
+	passwordHash, err := bcrypt.GenerateFromPassword([]byte(password), cost)
+	if err != nil {
+		return "", fmt.Errorf("hash password at cost %d: %w", cost, err)
+	}
+	return string(passwordHash), nil
+}
+
+// MatchPassword reports whether password has passwordHash.
+// bcrypt ignores bytes past the 72nd when it compares, so the length is checked here.
+func MatchPassword(passwordHash, password string) bool {
+	return bcrypt.CompareHashAndPassword([]byte(passwordHash), []byte(password)) == nil && len(password) <= maxPasswordBytes
+}

@@ -1,0 +1,13 @@
+// Package chat holds the thread of each funded job and order.
+package chat
+
+import (
+	"ulofix/server/internal/database"
+	"ulofix/server/internal/media"
+)
+
+// Service carries out the commands and reads of this package.
+type Service struct {
+	DB     *database.DB
+	Signer *media.Signer
+}

@@ -1,0 +1,61 @@
+// Package database connects to PostgreSQL and runs transactions.
+package database
+
+import (
+	"context"
+	"database/sql"
+	"fmt"
+	"time"
+
+	"github.com/jonboulle/clockwork"
+	"gorm.io/driver/postgres"
+	"gorm.io/gorm"
+	"gorm.io/gorm/logger"
+
+	"ulofix/server/internal/config"
+)
+
+// DB is a connection pool together with the clock that supplies business time.
+type DB struct {
+	// OnCommit receives the events of each committed transaction. It must not block.
+	OnCommit func(events []any)
+
+	gormDB *gorm.DB
+	pool   *sql.DB
+	clock  clockwork.Clock
+}
+
+// Open connects to settings.URL.
+func Open(settings config.Database, clock clockwork.Clock) (*DB, error) {
+	db := &DB{clock: clock, OnCommit: func([]any) {}}
+	var err error
+	db.gormDB, err = gorm.Open(postgres.Open(settings.URL), &gorm.Config{
+		SkipDefaultTransaction: true,
+		NowFunc:                db.Now,
+		// GORM's logger prints statement parameters, which hold personal data.
+		Logger: logger.Discard,
+	})
+	if err != nil {
+		return nil, fmt.Errorf("connect to PostgreSQL at DATABASE_URL: %w", err)
+	}
+	if db.pool, err = db.gormDB.DB(); err != nil {
+		return nil, fmt.Errorf("get connection pool: %w", err)
+	}
+	db.pool.SetMaxOpenConns(settings.MaxConnections)
+	db.pool.SetMaxIdleConns(settings.MaxConnections)
+	return db, nil
+}
+
+// Now returns business time at PostgreSQL's precision.
+func (db *DB) Now() time.Time {
+	return db.clock.Now().UTC().Truncate(time.Microsecond)
+}
+
+// SetLogger passes every later statement to statementLogger. Call it before the first session.
+func (db *DB) SetLogger(statementLogger logger.Interface) { db.gormDB.Logger = statementLogger }
+
+// Ping checks that the database answers.
+func (db *DB) Ping(ctx context.Context) error { return db.pool.PingContext(ctx) }
+
+// Close closes every connection.
+func (db *DB) Close() error { return db.pool.Close() }

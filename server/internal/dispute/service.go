@@ -1,0 +1,13 @@
+// Package dispute freezes an escrow until an admin splits it.
+package dispute
+
+import (
+	"ulofix/server/internal/database"
+	"ulofix/server/internal/media"
+)
+
+// Service carries out the commands and reads of this package.
+type Service struct {
+	DB     *database.DB
+	Signer *media.Signer
+}

@@ -1,0 +1,8 @@
+package lease
+
+import "ulofix/server/internal/task"
+
+// ListTasks returns the background tasks of this package.
+func (s *Service) ListTasks() []task.Definition {
+	return nil
+}

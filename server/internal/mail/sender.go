@@ -1,0 +1,66 @@
+// Package mail sends plain-text email over SMTP, at once or from an outbox.
+package mail
+
+import (
+	"context"
+	"fmt"
+	"time"
+
+	gomail "github.com/wneessen/go-mail"
+
+	"ulofix/server/internal/config"
+)
+
+// phaseTimeout applies to each SMTP phase. It keeps a failure within the app's 15 s request timeout.
+const phaseTimeout = 4 * time.Second
+
+// Message is one plain-text email.
+type Message struct {
+	Recipient string
+	Subject   string
+	Body      string
+}
+
+// Sender delivers messages to the configured SMTP server.
+type Sender struct {
+	Settings config.SMTP
+}
+
+// SendMessage returns once the SMTP server has accepted message. Never call it inside a transaction.
+func (s *Sender) SendMessage(ctx context.Context, message Message) error {
+	email := gomail.NewMsg()
+	if err := email.From(s.Settings.From); err != nil {
+		return fmt.Errorf("parse SMTP_FROM: %w", err)
+	}
+	if err := email.To(message.Recipient); err != nil {
+		return fmt.Errorf("parse recipient: %w", err)
+	}
+	email.Subject(message.Subject)
+	email.SetBodyString(gomail.TypeTextPlain, message.Body)
+
+	client, err := gomail.NewClient(s.Settings.Host, s.buildClientOptions()...)
+	if err != nil {
+		return fmt.Errorf("configure SMTP client: %w", err)
+	}
+	if err := client.DialAndSendWithContext(ctx, email); err != nil {
+		return fmt.Errorf("send email through %s:%d: %w", s.Settings.Host, s.Settings.Port, err)
+	}
+	return nil
+}
+
+func (s *Sender) buildClientOptions() []gomail.Option {
+	options := []gomail.Option{gomail.WithPort(s.Settings.Port), gomail.WithTimeout(phaseTimeout)}
+	if !s.Settings.RequireTLS {
+		options = append(options, gomail.WithTLSPolicy(gomail.TLSOpportunistic))
+	}
+	if s.Settings.Port == gomail.DefaultPortSSL {
+		options = append(options, gomail.WithSSL())
+	}
+	if s.Settings.Username != "" {
+		options = append(options,
+			gomail.WithSMTPAuth(gomail.SMTPAuthAutoDiscover),
+			gomail.WithUsername(s.Settings.Username),
+			gomail.WithPassword(s.Settings.Password))
+	}
+	return options
+}

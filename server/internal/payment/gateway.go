@@ -1,0 +1,65 @@
+// Package payment defines the gateway through which money enters and leaves Ulofix.
+package payment
+
+import (
+	"context"
+	"errors"
+	"net/http"
+	"time"
+
+	"github.com/google/uuid"
+
+	"ulofix/server/api"
+	"ulofix/server/internal/money"
+)
+
+// ErrInvalidWebhook reports a webhook that the gateway did not sign.
+var ErrInvalidWebhook = errors.New("webhook signature or body is invalid")
+
+// Gateway is a payment provider. No method may be called inside a database transaction.
+// An error means that the outcome is unknown; a known failure is StatusFailed.
+type Gateway interface {
+	// StartCharge begins one payment attempt with a new reference.
+	StartCharge(ctx context.Context, escrowID uuid.UUID, amountKobo money.Kobo) (Charge, error)
+	// Verify returns the gateway's own record of the charge or payout with this reference.
+	Verify(ctx context.Context, reference string) (Result, error)
+	// Payout sends amountKobo to account. Repeating a reference pays once.
+	Payout(ctx context.Context, reference string, account api.BankAccount, amountKobo money.Kobo) (Result, error)
+	// ParseWebhook authenticates a webhook and returns the reference that it is about.
+	ParseWebhook(header http.Header, body []byte) (reference string, err error)
+	// GetCheckoutDuration returns how long a payer has to complete a charge.
+	GetCheckoutDuration() time.Duration
+}
+
+// Charge tells the payer how to pay: at CheckoutURL, by BankTransfer, or with no further step.
+type Charge struct {
+	Reference    string
+	CheckoutURL  *string
+	BankTransfer *api.BankTransferInstructions
+}
+
+// Status is the state of a charge or a payout at the gateway.
+type Status string
+
+// StatusUnknown means that the gateway has no record of the reference.
+const (
+	StatusUnknown   Status = "unknown"
+	StatusPending   Status = "pending"
+	StatusSucceeded Status = "succeeded"
+	StatusFailed    Status = "failed"
+)
+
+// Transaction is money that arrived for a charge. ID is unique at the gateway.
+type Transaction struct {
+	ID         string
+	AmountKobo money.Kobo
+}
+
+// Result is the gateway's record of a reference.
+type Result struct {
+	Status Status
+	// Transactions lists every payment of a charge. A payer can pay one reference twice.
+	Transactions []Transaction
+	// FailureReason is in the user's words.
+	FailureReason string
+}

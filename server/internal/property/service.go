@@ -1,0 +1,11 @@
+// Package property holds properties and units, and decides who may see them.
+package property
+
+import (
+	"ulofix/server/internal/database"
+)
+
+// Service carries out the commands and reads of this package.
+type Service struct {
+	DB *database.DB
+}

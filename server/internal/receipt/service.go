@@ -1,0 +1,11 @@
+// Package receipt renders escrow and rent receipts as PDF.
+package receipt
+
+import (
+	"ulofix/server/internal/database"
+)
+
+// Service carries out the commands and reads of this package.
+type Service struct {
+	DB *database.DB
+}

@@ -1,0 +1,11 @@
+// Package reminder prompts clients who have left a job or order unconfirmed.
+package reminder
+
+import (
+	"ulofix/server/internal/database"
+)
+
+// Service carries out the commands and reads of this package.
+type Service struct {
+	DB *database.DB
+}

@@ -1,0 +1,11 @@
+// Package team holds orgs and their members.
+package team
+
+import (
+	"ulofix/server/internal/database"
+)
+
+// Service carries out the commands and reads of this package.
+type Service struct {
+	DB *database.DB
+}

@@ -1,0 +1,10 @@
+package user
+
+import (
+	"ulofix/server/internal/database"
+)
+
+// Service carries out the commands and reads of this package.
+type Service struct {
+	DB *database.DB
+}

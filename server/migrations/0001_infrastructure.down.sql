@@ -1,0 +1,2 @@
+DROP TABLE outgoing_emails, attempt_counters;
+DROP FUNCTION reject_modification, distance_km;

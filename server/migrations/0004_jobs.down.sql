@@ -1,0 +1,1 @@
+DROP TABLE advances, job_events, quotes, jobs;

@@ -1,0 +1,1 @@
+DROP TABLE reviews, disputes, wallet_transactions, checkouts, escrows, ledger_transfers, ledger_accounts;
