@@ -1,11 +1,10 @@
+const { BUILD_VARIABLE_NAMES } = require('./scripts/build-variables');
+
 module.exports = {
   presets: ['module:@react-native/babel-preset'],
   plugins: [
     // zod uses `export * as`, which the React Native preset does not transform.
     '@babel/plugin-transform-export-namespace-from',
-    [
-      'transform-inline-environment-variables',
-      { include: ['ULOFIX_API_URL', 'ULOFIX_SENTRY_DSN'] },
-    ],
+    ['transform-inline-environment-variables', { include: BUILD_VARIABLE_NAMES }],
   ],
 };
