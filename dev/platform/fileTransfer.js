@@ -6,7 +6,9 @@ const objectUrlByPath = new Map();
 
 async function uploadFile({ url, headers = {}, uri, fileName, fields = {}, onProgress }) {
   const form = new FormData();
-  Object.entries(fields).forEach(([name, value]) => form.append(name, value));
+  Object.entries(fields)
+    .filter(([, value]) => value !== undefined)
+    .forEach(([name, value]) => form.append(name, value));
   form.append('file', await readBlob(uri), fileName);
 
   // fetch reports no upload progress.

@@ -1,5 +1,8 @@
 import { errorCodes, keepLocalCopy, pick, types } from '@react-native-documents/picker';
 
+// Android gives a CSV file from a Windows mail attachment the type of an XLS file.
+const SPREADSHEET_TYPES = [types.csv, types.xlsx, types.xls].flat();
+
 // The picker's own URI can stop being readable between an import's preview and its commit.
 async function copyToCache(uri, fileName) {
   const [copy] = await keepLocalCopy({
@@ -15,7 +18,7 @@ async function copyToCache(uri, fileName) {
 export const documentPicker = {
   async pickSpreadsheet() {
     try {
-      const [file] = await pick({ type: [types.csv, types.xlsx].flat() });
+      const [file] = await pick({ type: SPREADSHEET_TYPES });
       const fileName = file.name ?? 'spreadsheet';
       const uri = await copyToCache(file.uri, fileName);
       return { status: 'selected', uri, fileName, byteCount: file.size ?? undefined };

@@ -9,24 +9,24 @@ const PHOTO_OPTIONS = {
   assetRepresentationMode: 'compatible',
 };
 
-function parsePickerResponse({ didCancel, errorCode, assets }) {
+function parsePickerResponse({ didCancel, errorCode, assets }, limit) {
   if (didCancel) {
     return { status: 'cancelled' };
   }
   if (errorCode) {
     return { status: errorCode === 'permission' ? 'denied' : 'unavailable' };
   }
-  return { status: 'selected', uris: assets.map(asset => asset.uri) };
+  // Android phones without the system photo picker ignore selectionLimit.
+  return { status: 'selected', uris: assets.slice(0, limit).map(asset => asset.uri) };
 }
 
 export const imagePicker = {
   async takePhoto() {
-    return parsePickerResponse(await launchCamera(PHOTO_OPTIONS));
+    return parsePickerResponse(await launchCamera(PHOTO_OPTIONS), 1);
   },
 
   async choosePhotos({ limit }) {
-    return parsePickerResponse(
-      await launchImageLibrary({ ...PHOTO_OPTIONS, selectionLimit: limit }),
-    );
+    const response = await launchImageLibrary({ ...PHOTO_OPTIONS, selectionLimit: limit });
+    return parsePickerResponse(response, limit);
   },
 };

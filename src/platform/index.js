@@ -1,16 +1,22 @@
-import { buildConfig } from './buildConfig';
+import { Platform } from 'react-native';
+
+import { AndroidDateTimePicker } from './AndroidDateTimePicker';
+import { readBuildConfig } from './buildConfig';
 import { createCrashReporter } from './crashReporter';
-import { DateTimePicker } from './DateTimePicker';
 import { documentPicker } from './documentPicker';
+import { FallbackMapPicker } from './FallbackMapPicker';
 import { fileTransfer } from './fileTransfer';
+import { GoogleMapPicker } from './GoogleMapPicker';
 import { imagePicker } from './imagePicker';
+import { IosDateTimePicker } from './IosDateTimePicker';
 import { location } from './location';
-import { MapPicker } from './MapPicker';
 import { network } from './network';
 import { photoStore } from './photoStore';
 import { secureStore } from './secureStore';
 import { storage } from './storage';
 import { system } from './system';
+
+const buildConfig = readBuildConfig();
 
 export const nativePlatform = {
   config: { apiUrl: buildConfig.apiUrl },
@@ -24,6 +30,6 @@ export const nativePlatform = {
   fileTransfer,
   system,
   crashReporter: createCrashReporter(buildConfig.sentryDsn),
-  MapPicker,
-  DateTimePicker,
+  MapPicker: buildConfig.hasMapsKey ? GoogleMapPicker : FallbackMapPicker,
+  DateTimePicker: Platform.OS === 'ios' ? IosDateTimePicker : AndroidDateTimePicker,
 };

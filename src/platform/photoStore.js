@@ -18,5 +18,11 @@ export const photoStore = {
 
   getPhotoUri: fileName => convertPathToUri(getPhotoPath(fileName)),
 
-  deletePhoto: fileName => BlobUtil.fs.unlink(getPhotoPath(fileName)),
+  async deletePhoto(fileName) {
+    const path = getPhotoPath(fileName);
+    // On Android, unlink rejects if the file is absent.
+    if (await BlobUtil.fs.exists(path)) {
+      await BlobUtil.fs.unlink(path);
+    }
+  },
 };
