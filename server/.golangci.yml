@@ -75,7 +75,7 @@ linters:
             - ulofix/server/internal/notification
         parties-and-funds:
           files:
-            - '**/internal/{professional,team,property,lease,invitation,wallet,escrow}/**'
+            - '**/internal/{professional,team,property,lease,invitation,enrolment,wallet,escrow}/**'
           deny:
             - pkg: ulofix/server/internal/catalog$
             - pkg: ulofix/server/internal/order$

@@ -1586,6 +1586,38 @@ paths:
               schema: { $ref: '#/components/schemas/Unit' }
         default: { $ref: '#/components/responses/Failure' }
 
+  /portfolio-summary:
+    get:
+      operationId: getPortfolioSummary
+      summary: Count the caller's properties, units, expiring leases and arrears.
+      tags: [Properties]
+      responses:
+        '200':
+          description: OK
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/PortfolioSummary' }
+        default: { $ref: '#/components/responses/Failure' }
+
+  /property-ids:
+    get:
+      operationId: listPropertyIDs
+      summary: List the ids of the first 5,000 matching properties.
+      tags: [Properties]
+      parameters:
+        - name: search
+          in: query
+          schema: { $ref: '#/components/schemas/Search' }
+        - { name: owned, in: query, schema: { type: boolean } }
+        - { name: org_id, in: query, schema: { type: string, format: uuid } }
+      responses:
+        '200':
+          description: OK
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/PropertyIDs' }
+        default: { $ref: '#/components/responses/Failure' }
+
   /units/{id}/leases:
     post:
       operationId: createLease
@@ -1638,6 +1670,24 @@ paths:
           content:
             application/json:
               schema: { $ref: '#/components/schemas/LeaseDetail' }
+        default: { $ref: '#/components/responses/Failure' }
+    patch:
+      operationId: updateLease
+      summary: Correct a lease that has not ended.
+      tags: [Leases]
+      parameters:
+        - { $ref: '#/components/parameters/Id' }
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/UpdateLeaseRequest' }
+      responses:
+        '200':
+          description: OK
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/Lease' }
         default: { $ref: '#/components/responses/Failure' }
 
   /leases/{id}/renew:
@@ -4689,6 +4739,12 @@ components:
         items: { type: array, items: { $ref: '#/components/schemas/Unit' } }
         next_cursor: { type: string, nullable: true }
 
+    PropertyIDs:
+      type: object
+      required: [ids]
+      properties:
+        ids: { type: array, items: { type: string, format: uuid } }
+
     RentCycle:
       type: string
       enum: [monthly, yearly]
@@ -4704,7 +4760,7 @@ components:
 
     LeaseAction:
       type: string
-      enum: [resend_invitation, revoke_invitation, renew, end, record_payment, report_issue]
+      enum: [resend_invitation, revoke_invitation, renew, end, record_payment, report_issue, edit]
 
     Lease:
       type: object
@@ -4727,6 +4783,7 @@ components:
           paid_kobo,
           arrears_kobo,
           allowed_actions,
+          is_cancelled,
         ]
       properties:
         id: { type: string, format: uuid }
@@ -4738,7 +4795,10 @@ components:
         tenant_user_id: { type: string, format: uuid }
         tenant: { $ref: '#/components/schemas/Contact' }
         invite_email: { type: string }
-        invitation_id: { type: string, format: uuid, description: The pending invitation. }
+        invitation_id:
+          type: string
+          format: uuid
+          description: The invitation, while it is pending or declined.
         rent_kobo: { $ref: '#/components/schemas/Kobo' }
         rent_cycle: { $ref: '#/components/schemas/RentCycle' }
         start_date: { $ref: '#/components/schemas/Date' }
@@ -4750,6 +4810,10 @@ components:
         arrears_kobo: { $ref: '#/components/schemas/Kobo' }
         next_due_date: { $ref: '#/components/schemas/Date' }
         allowed_actions: { type: array, items: { $ref: '#/components/schemas/LeaseAction' } }
+        is_cancelled:
+          type: boolean
+          description: The invitation was revoked, or the lease was ended before it began. It owes nothing.
+        invitation_status: { $ref: '#/components/schemas/InvitationStatus' }
 
     LeaseDetail:
       type: object
@@ -4817,6 +4881,19 @@ components:
       properties:
         items: { type: array, items: { $ref: '#/components/schemas/Lease' } }
         next_cursor: { type: string, nullable: true }
+
+    UpdateLeaseRequest:
+      type: object
+      additionalProperties: false
+      properties:
+        invite_email:
+          allOf:
+            - { $ref: '#/components/schemas/Email' }
+          description: It can change until the tenant accepts. The new address is invited.
+        rent_kobo: { $ref: '#/components/schemas/PriceKobo' }
+        rent_cycle: { $ref: '#/components/schemas/RentCycle' }
+        start_date: { $ref: '#/components/schemas/Date' }
+        end_date: { $ref: '#/components/schemas/Date' }
 
     OrgRole:
       type: string
