@@ -53,6 +53,8 @@ CREATE INDEX ON escrows (job_id);
 CREATE INDEX ON escrows (payer_id, funded_at, id);
 CREATE INDEX ON escrows (payee_id, funded_at, id);
 CREATE INDEX ON escrows (confirmation_requested_at, id) WHERE confirmation_requested_at IS NOT NULL;
+CREATE INDEX ON escrows (payer_id) WHERE funded_at IS NOT NULL AND settled_at IS NULL;
+CREATE INDEX ON escrows (payee_id) WHERE funded_at IS NOT NULL AND settled_at IS NULL;
 
 CREATE TABLE checkouts (
     id uuid PRIMARY KEY,
@@ -75,6 +77,42 @@ CREATE UNIQUE INDEX checkouts_one_open_key ON checkouts (parent_id, (purpose = '
     WHERE status = 'open';
 CREATE INDEX ON checkouts (escrow_id, created_at);
 CREATE INDEX ON checkouts (payer_id) WHERE status = 'open';
+CREATE INDEX ON checkouts (expires_at) WHERE status = 'open';
+
+CREATE TABLE charges (
+    id uuid PRIMARY KEY,
+    checkout_id uuid NOT NULL REFERENCES checkouts,
+    escrow_id uuid NOT NULL REFERENCES escrows,
+    reference text NOT NULL UNIQUE,
+    -- Null until the gateway has answered about this reference.
+    status text CHECK (status IN ('pending', 'succeeded', 'failed')),
+    attempt_number integer NOT NULL,
+    checkout_url text,
+    bank_transfer jsonb,
+    -- When the gateway is next polled. Null once polling has ended.
+    due_at timestamptz,
+    created_at timestamptz NOT NULL,
+    UNIQUE (checkout_id, attempt_number)
+);
+CREATE INDEX ON charges (due_at) WHERE due_at IS NOT NULL;
+
+-- Money that arrived. Its id is the gateway's, so each transaction is applied once.
+CREATE TABLE gateway_transactions (
+    id text PRIMARY KEY,
+    charge_id uuid NOT NULL REFERENCES charges,
+    amount_kobo bigint NOT NULL CHECK (amount_kobo > 0),
+    created_at timestamptz NOT NULL
+);
+
+-- A body can hold personal data and is never trusted, so only its reference is stored.
+CREATE TABLE payment_webhooks (
+    id uuid PRIMARY KEY,
+    reference text NOT NULL,
+    -- When processing is retried. Null once it has succeeded.
+    due_at timestamptz,
+    created_at timestamptz NOT NULL
+);
+CREATE INDEX ON payment_webhooks (due_at) WHERE due_at IS NOT NULL;
 
 CREATE TABLE wallet_transactions (
     id uuid PRIMARY KEY,
@@ -83,9 +121,36 @@ CREATE TABLE wallet_transactions (
     amount_kobo bigint NOT NULL CHECK (amount_kobo > 0),
     status text NOT NULL CHECK (status IN ('pending', 'paid', 'failed')),
     escrow_id uuid REFERENCES escrows,
-    created_at timestamptz NOT NULL
+    -- A withdrawal's bank and the last digits of its account.
+    destination text,
+    failure_reason text,
+    created_at timestamptz NOT NULL,
+    CHECK ((kind = 'withdrawal') = (escrow_id IS NULL)),
+    CHECK (kind = 'withdrawal' OR status = 'paid')
 );
 CREATE INDEX ON wallet_transactions (user_id, created_at, id);
+
+CREATE TABLE bank_accounts (
+    user_id uuid PRIMARY KEY REFERENCES users,
+    bank_code text NOT NULL,
+    bank_name text NOT NULL,
+    account_number text NOT NULL CHECK (account_number ~ '^[0-9]{10}$'),
+    account_name text NOT NULL
+);
+
+-- A row exists only while its withdrawal is pending. It copies the bank account,
+-- so that a retry cannot pay an account that was saved later.
+CREATE TABLE pending_payouts (
+    id uuid PRIMARY KEY REFERENCES wallet_transactions,
+    amount_kobo bigint NOT NULL CHECK (amount_kobo > 0),
+    bank_code text NOT NULL,
+    bank_name text NOT NULL,
+    account_number text NOT NULL,
+    account_name text NOT NULL,
+    due_at timestamptz NOT NULL,
+    created_at timestamptz NOT NULL
+);
+CREATE INDEX ON pending_payouts (due_at);
 
 CREATE TABLE disputes (
     id uuid PRIMARY KEY,
@@ -102,6 +167,17 @@ CREATE TABLE disputes (
     created_at timestamptz NOT NULL
 );
 CREATE INDEX ON disputes (status, created_at, id);
+
+CREATE TABLE dispute_statements (
+    id uuid PRIMARY KEY,
+    dispute_id uuid NOT NULL REFERENCES disputes,
+    author_id uuid NOT NULL REFERENCES users,
+    side text NOT NULL CHECK (side IN ('client', 'professional')),
+    text text NOT NULL,
+    evidence_ids uuid[] NOT NULL,
+    created_at timestamptz NOT NULL
+);
+CREATE INDEX ON dispute_statements (dispute_id, created_at);
 
 CREATE TABLE reviews (
     id uuid PRIMARY KEY,

@@ -24,19 +24,18 @@ const (
 	ModeSucceed Mode = "succeed"
 	// ModeFail declines at once and sends the signed webhook.
 	ModeFail Mode = "fail"
-	// ModeHang returns a reference and never settles.
+	// ModeHang accepts the call and never settles.
 	ModeHang Mode = "hang"
 	// ModeTimeout blocks the call until its context ends.
 	ModeTimeout Mode = "timeout"
+	// ModeLostResponse settles at once, then returns ErrUnreachable and sends no webhook.
+	ModeLostResponse Mode = "lost_response"
+	// ModeUnreachable returns ErrUnreachable from every call, Verify included.
+	ModeUnreachable Mode = "unreachable"
 )
 
-// ErrUnknownReference reports a reference that this gateway did not issue.
-var ErrUnknownReference = errors.New("reference is unknown to the fake gateway")
-
-type record struct {
-	amountKobo money.Kobo
-	result     payment.Result
-}
+// ErrUnreachable stands for a network failure, after which the caller does not know the outcome.
+var ErrUnreachable = errors.New("fake gateway is unreachable")
 
 // Gateway implements payment.Gateway.
 type Gateway struct {
@@ -46,6 +45,7 @@ type Gateway struct {
 
 	mutex              sync.Mutex
 	mode               Mode
+	buildCharge        func(reference string) payment.Charge
 	recordsByReference map[string]*record
 }
 
@@ -55,27 +55,17 @@ func New(webhookURL string) *Gateway {
 		webhookURL:         webhookURL,
 		webhookSecret:      []byte(rand.Text()),
 		mode:               ModeSucceed,
+		buildCharge:        func(string) payment.Charge { return payment.Charge{} },
 		recordsByReference: map[string]*record{},
 	}
 }
-
-// SetMode applies mode to later calls.
-func (g *Gateway) SetMode(mode Mode) {
-	g.mutex.Lock()
-	defer g.mutex.Unlock()
-	g.mode = mode
-}
-
-// WaitForWebhooks returns when no webhook is in flight.
-func (g *Gateway) WaitForWebhooks() { g.deliveries.Wait() }
 
 // GetCheckoutDuration implements payment.Gateway.
 func (*Gateway) GetCheckoutDuration() time.Duration { return 30 * time.Minute }
 
 // StartCharge implements payment.Gateway. As with a real gateway, its webhook can arrive before it returns.
-func (g *Gateway) StartCharge(ctx context.Context, _ uuid.UUID, amountKobo money.Kobo) (payment.Charge, error) {
-	reference := "FAKE-" + rand.Text()[:12]
-	result, err := g.createRecord(ctx, reference, amountKobo)
+func (g *Gateway) StartCharge(ctx context.Context, reference string, _ uuid.UUID, amountKobo money.Kobo) (payment.Charge, error) {
+	result, err := g.storeRecord(ctx, &record{reference: reference, amountKobo: amountKobo})
 	if err != nil {
 		return payment.Charge{}, err
 	}
@@ -86,60 +76,54 @@ func (g *Gateway) StartCharge(ctx context.Context, _ uuid.UUID, amountKobo money
 			}
 		})
 	}
-	return payment.Charge{Reference: reference}, nil
+	g.mutex.Lock()
+	defer g.mutex.Unlock()
+	return g.buildCharge(reference), nil
 }
 
 // Payout implements payment.Gateway.
-func (g *Gateway) Payout(ctx context.Context, reference string, _ api.BankAccount, amountKobo money.Kobo) (payment.Result, error) {
-	return g.createRecord(ctx, reference, amountKobo)
+func (g *Gateway) Payout(ctx context.Context, reference string, account api.BankAccount, amountKobo money.Kobo) (payment.Result, error) {
+	return g.storeRecord(ctx, &record{reference: reference, amountKobo: amountKobo, payoutAccount: &account})
 }
 
 // Verify implements payment.Gateway.
 func (g *Gateway) Verify(_ context.Context, reference string) (payment.Result, error) {
 	g.mutex.Lock()
 	defer g.mutex.Unlock()
+	if g.mode == ModeUnreachable {
+		return payment.Result{}, ErrUnreachable
+	}
 	if stored, found := g.recordsByReference[reference]; found {
 		return stored.result, nil
 	}
 	return payment.Result{Status: payment.StatusUnknown}, nil
 }
 
-// SucceedCharge settles reference and returns after its webhook was answered. It is repeatable.
-func (g *Gateway) SucceedCharge(ctx context.Context, reference string) error {
-	g.mutex.Lock()
-	stored, found := g.recordsByReference[reference]
-	if found {
-		stored.result = buildResult(ModeSucceed, reference, stored.amountKobo)
-	}
-	g.mutex.Unlock()
-	if !found {
-		return ErrUnknownReference
-	}
-	return g.SendWebhook(ctx, reference)
-}
-
-func (g *Gateway) createRecord(ctx context.Context, reference string, amountKobo money.Kobo) (payment.Result, error) {
-	g.mutex.Lock()
-	if g.mode == ModeTimeout {
-		g.mutex.Unlock()
+// storeRecord settles created as the mode says, unless its reference is already stored.
+func (g *Gateway) storeRecord(ctx context.Context, created *record) (payment.Result, error) {
+	mode := g.getMode()
+	switch mode {
+	case ModeTimeout:
 		<-ctx.Done()
 		return payment.Result{}, ctx.Err()
+	case ModeUnreachable:
+		return payment.Result{}, ErrUnreachable
 	}
+
+	g.mutex.Lock()
 	defer g.mutex.Unlock()
-	if g.recordsByReference[reference] == nil {
-		g.recordsByReference[reference] = &record{amountKobo: amountKobo, result: buildResult(g.mode, reference, amountKobo)}
+	if g.recordsByReference[created.reference] == nil {
+		created.applyMode(mode)
+		g.recordsByReference[created.reference] = created
 	}
-	return g.recordsByReference[reference].result, nil
+	if mode == ModeLostResponse {
+		return payment.Result{}, ErrUnreachable
+	}
+	return g.recordsByReference[created.reference].result, nil
 }
 
-func buildResult(mode Mode, reference string, amountKobo money.Kobo) payment.Result {
-	switch mode {
-	case ModeSucceed:
-		transaction := payment.Transaction{ID: reference + "-1", AmountKobo: amountKobo}
-		return payment.Result{Status: payment.StatusSucceeded, Transactions: []payment.Transaction{transaction}}
-	case ModeFail:
-		return payment.Result{Status: payment.StatusFailed, FailureReason: "The bank declined the transfer."}
-	default:
-		return payment.Result{Status: payment.StatusPending}
-	}
+func (g *Gateway) getMode() Mode {
+	g.mutex.Lock()
+	defer g.mutex.Unlock()
+	return g.mode
 }

@@ -42,6 +42,11 @@ type Checkout struct {
 	CreatedAt   time.Time
 }
 
+// GetCheckout returns checkoutID without checking who may see it.
+func GetCheckout(session *database.Session, checkoutID uuid.UUID) (*Checkout, error) {
+	return database.GetRow[Checkout](session.Where("id = ?", checkoutID), ErrNotFound)
+}
+
 // FindOpenCheckout returns the checkout with status open of a job (RefTypeJob) or a material
 // request (RefTypeOrder). It may have expired since the last sweep: check IsPayable.
 func FindOpenCheckout(session *database.Session, refType api.RefType, parentID uuid.UUID) (*Checkout, bool, error) {
@@ -75,6 +80,14 @@ func OpenCheckout(tx *database.Session, terms Checkout, duration time.Duration) 
 // IsPayable reports whether a payment at now can fund the checkout.
 func (c *Checkout) IsPayable(now time.Time) bool {
 	return c.Status == api.CheckoutStatusOpen && now.Before(c.ExpiresAt)
+}
+
+// RestartOnce gives a payable checkout duration from now, unless it was restarted before.
+func (c *Checkout) RestartOnce(tx *database.Session, duration time.Duration) error {
+	if c.IsRestarted {
+		return nil
+	}
+	return tx.Model(c).Updates(map[string]any{"is_restarted": true, "expires_at": tx.Now.Add(duration)}).Error
 }
 
 // MarkPaid ends the checkout after its deposit.

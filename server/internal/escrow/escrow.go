@@ -14,6 +14,9 @@ import (
 	"ulofix/server/internal/money"
 )
 
+// ConfirmationPeriod is how long a client has before they are reminded and an admin may review.
+const ConfirmationPeriod = 7 * 24 * time.Hour
+
 // ErrNotFound reports an escrow that is absent or not visible to the caller.
 var ErrNotFound = apperror.NewNotFound("escrow_not_found", "We could not find that payment.")
 
@@ -84,7 +87,20 @@ func (e *Escrow) IsHeld() bool {
 	return e.Status == api.EscrowStatusHeld || e.Status == api.EscrowStatusPartiallyReleased
 }
 
-// RequestConfirmation starts the 7 days after which the client is reminded and an admin may review.
+// IsAwaitingReview reports whether the escrow is still unconfirmed at now, after ConfirmationPeriod.
+func (e *Escrow) IsAwaitingReview(now time.Time) bool {
+	return e.ConfirmationRequestedAt != nil && !now.Before(e.ConfirmationRequestedAt.Add(ConfirmationPeriod))
+}
+
+// FormatReceiptNumber returns the receipt number as users see it, or "" before the escrow is funded.
+func (e *Escrow) FormatReceiptNumber() string {
+	if e.ReceiptNumber == nil {
+		return ""
+	}
+	return fmt.Sprintf("UF-%06d", *e.ReceiptNumber)
+}
+
+// RequestConfirmation starts ConfirmationPeriod.
 func (e *Escrow) RequestConfirmation(tx *database.Session) error {
 	return e.updateColumns(tx, map[string]any{"confirmation_requested_at": tx.Now, "reminded_at": nil})
 }

@@ -13,14 +13,18 @@ import (
 	"ulofix/server/internal/money"
 )
 
+// CallTimeout bounds one call to a Gateway. Two in a row still fit in one request.
+const CallTimeout = 6 * time.Second
+
 // ErrInvalidWebhook reports a webhook that the gateway did not sign.
 var ErrInvalidWebhook = errors.New("webhook signature or body is invalid")
 
 // Gateway is a payment provider. No method may be called inside a database transaction.
 // An error means that the outcome is unknown; a known failure is StatusFailed.
 type Gateway interface {
-	// StartCharge begins one payment attempt with a new reference.
-	StartCharge(ctx context.Context, escrowID uuid.UUID, amountKobo money.Kobo) (Charge, error)
+	// StartCharge begins one payment attempt. Repeating a reference returns the same charge.
+	// The caller stores reference first, so it can verify a charge whose answer it never got.
+	StartCharge(ctx context.Context, reference string, escrowID uuid.UUID, amountKobo money.Kobo) (Charge, error)
 	// Verify returns the gateway's own record of the charge or payout with this reference.
 	Verify(ctx context.Context, reference string) (Result, error)
 	// Payout sends amountKobo to account. Repeating a reference pays once.
@@ -33,7 +37,6 @@ type Gateway interface {
 
 // Charge tells the payer how to pay: at CheckoutURL, by BankTransfer, or with no further step.
 type Charge struct {
-	Reference    string
 	CheckoutURL  *string
 	BankTransfer *api.BankTransferInstructions
 }
