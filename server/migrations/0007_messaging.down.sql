@@ -1,1 +1,2 @@
-DROP TABLE notifications;
+DROP VIEW thread_members;
+DROP TABLE thread_reads, messages, threads, notifications;

@@ -5,6 +5,7 @@ import (
 	"context"
 	"fmt"
 	"net"
+	"sync"
 	"time"
 
 	"github.com/gofiber/fiber/v3"
@@ -17,6 +18,7 @@ import (
 	"ulofix/server/internal/httpapi"
 	"ulofix/server/internal/payment"
 	"ulofix/server/internal/push"
+	"ulofix/server/internal/realtime"
 	"ulofix/server/internal/task"
 	"ulofix/server/internal/worker"
 )
@@ -38,6 +40,7 @@ type App struct {
 	Redis    *redis.Client
 
 	dispatcher *worker.Dispatcher
+	broker     *realtime.Broker
 }
 
 // New builds an App on db. It does not connect to Redis, so the API can start while Redis is down.
@@ -59,6 +62,7 @@ func New(db *database.DB, settings config.Config, dependencies Dependencies) (*A
 		Worker:     &worker.Worker{Redis: redisClient, QueueName: settings.RedisNamespace, Tasks: listTasks(services)},
 		Redis:      redisClient,
 		dispatcher: worker.NewDispatcher(redisClient, settings.RedisNamespace),
+		broker:     realtime.NewBroker(redisClient, settings.RedisNamespace),
 	}
 	db.OnCommit = application.dispatchEvents
 	return application, nil
@@ -66,8 +70,10 @@ func New(db *database.DB, settings config.Config, dependencies Dependencies) (*A
 
 // ServeAPI answers requests on listener until ctx ends, then finishes those in progress.
 func (a *App) ServeAPI(ctx context.Context, listener net.Listener) error {
+	stopPublishing := a.startPublishing()
+	defer stopPublishing()
+
 	group, ctx := errgroup.WithContext(ctx)
-	group.Go(func() error { return a.dispatcher.Run(ctx) })
 	group.Go(func() error { return a.HTTP.Listener(listener, fiber.ListenConfig{DisableStartupMessage: true}) })
 	group.Go(func() error {
 		<-ctx.Done()
@@ -79,13 +85,36 @@ func (a *App) ServeAPI(ctx context.Context, listener net.Listener) error {
 	return group.Wait()
 }
 
+// RunWorker runs background tasks until ctx ends, and publishes their events and task triggers.
+func (a *App) RunWorker(ctx context.Context) error {
+	stopPublishing := a.startPublishing()
+	defer stopPublishing()
+	return a.Worker.Run(ctx)
+}
+
 // Close releases the Redis connections.
 func (a *App) Close() error { return a.Redis.Close() }
 
+// startPublishing sends events and task triggers to Redis in the background. It has a context of
+// its own, so that what commits during a shutdown is still published.
+func (a *App) startPublishing() (stopPublishing func()) {
+	ctx, cancel := context.WithCancel(context.Background())
+	var group sync.WaitGroup
+	group.Go(func() { _ = a.dispatcher.Run(ctx) })
+	group.Go(func() { a.broker.RunPublisher(ctx) })
+	return func() {
+		cancel()
+		group.Wait()
+	}
+}
+
 func (a *App) dispatchEvents(events []any) {
 	for _, event := range events {
-		if name, ok := event.(task.Name); ok {
-			a.dispatcher.TriggerTask(name)
+		switch event := event.(type) {
+		case task.Name:
+			a.dispatcher.TriggerTask(event)
+		case realtime.Event:
+			a.broker.EnqueueEvent(event)
 		}
 	}
 }

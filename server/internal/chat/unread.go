@@ -1,0 +1,72 @@
+package chat
+
+import (
+	"context"
+	"fmt"
+
+	"github.com/google/uuid"
+
+	"ulofix/server/api"
+	"ulofix/server/internal/database"
+	"ulofix/server/internal/notification"
+	"ulofix/server/internal/realtime"
+)
+
+// maxUnreadCount ends each count early, since a badge shows "99+" from here on.
+const maxUnreadCount = 100
+
+const readPositionJoin = `
+	LEFT JOIN thread_reads ON thread_reads.user_id = viewer.id AND thread_reads.thread_id = threads.id`
+
+// unreadMessagesSQL is a subquery for a statement that has threads, viewer and readPositionJoin.
+const unreadMessagesSQL = `
+	SELECT FROM messages AS unread
+	WHERE unread.thread_id = threads.id AND unread.sender_id <> viewer.id
+		AND unread.sequence_number > coalesce(thread_reads.sequence_number, 0)`
+
+const countUnreadSQL = `
+	SELECT (SELECT count(*) FROM (@notifications) AS counted) AS notification_count, count(*) AS message_count
+	FROM (
+		SELECT FROM threads
+		JOIN users AS viewer ON viewer.id = @user_id` + readPositionJoin + `
+		CROSS JOIN LATERAL (` + unreadMessagesSQL + `) AS unread_messages
+		WHERE threads.id IN (SELECT thread_id FROM thread_members WHERE user_id = @user_id)
+			AND threads.last_sequence_number > coalesce(thread_reads.sequence_number, 0)
+		LIMIT @max_count
+	) AS counted`
+
+const advanceReadPositionSQL = `
+	INSERT INTO thread_reads (user_id, thread_id, sequence_number) VALUES (?, ?, ?)
+	ON CONFLICT (user_id, thread_id) DO UPDATE SET sequence_number = excluded.sequence_number
+	WHERE thread_reads.sequence_number < excluded.sequence_number`
+
+// GetUnreadCounts counts the unread notifications and messages of userID, each up to maxUnreadCount.
+func (s *Service) GetUnreadCounts(ctx context.Context, userID uuid.UUID) (api.UnreadCounts, error) {
+	session := s.DB.NewSession(ctx)
+	var counts api.UnreadCounts
+	err := session.Raw(countUnreadSQL, map[string]any{
+		"notifications": notification.SelectUnread(session, userID).Limit(maxUnreadCount),
+		"user_id":       userID,
+		"max_count":     maxUnreadCount,
+	}).Scan(&counts).Error
+	if err != nil {
+		return counts, fmt.Errorf("count unread items of user %s: %w", userID, err)
+	}
+	return counts, nil
+}
+
+// MarkThreadRead records that userID has read threadID up to sequenceNumber.
+// The position never moves back, and never past the last message.
+func (s *Service) MarkThreadRead(ctx context.Context, userID, threadID uuid.UUID, sequenceNumber int64) error {
+	return s.DB.RunTransaction(ctx, func(tx *database.Session) error {
+		target, err := database.GetRow[thread](scopeToThread(tx.DB, userID, threadID), ErrThreadNotFound)
+		if err != nil {
+			return err
+		}
+		if err := tx.Exec(advanceReadPositionSQL, userID, threadID, min(sequenceNumber, target.LastSequenceNumber)).Error; err != nil {
+			return fmt.Errorf("mark thread %s read to sequence_number %d: %w", threadID, sequenceNumber, err)
+		}
+		tx.EmitAfterCommit(realtime.NewThreadUpdatedEvent(threadID, userID))
+		return nil
+	})
+}

@@ -1,0 +1,111 @@
+package realtime
+
+import (
+	"context"
+	"encoding/json"
+	"fmt"
+	"log/slog"
+	"sync/atomic"
+	"time"
+
+	"github.com/redis/go-redis/v9"
+)
+
+const (
+	queueCapacity     = 4096
+	publishTimeout    = 2 * time.Second
+	syncRetryInterval = time.Second
+)
+
+// Broker passes events between processes through Redis pub/sub. Delivery is best effort:
+// whenever an event may have been lost, subscribers get SyncRequiredEvent once Redis answers.
+type Broker struct {
+	redis         redis.UniversalClient
+	channelName   string
+	queue         chan Event
+	hasLostEvents atomic.Bool
+}
+
+// NewBroker returns a Broker that reaches the processes with the same namespace.
+func NewBroker(redisClient redis.UniversalClient, namespace string) *Broker {
+	return &Broker{redis: redisClient, channelName: namespace + ":events", queue: make(chan Event, queueCapacity)}
+}
+
+// EnqueueEvent hands event to RunPublisher. It never blocks, so a request never waits for Redis.
+func (b *Broker) EnqueueEvent(event Event) {
+	select {
+	case b.queue <- event:
+	default:
+		b.hasLostEvents.Store(true)
+	}
+}
+
+// RunPublisher publishes enqueued events until ctx ends, then publishes those that remain.
+func (b *Broker) RunPublisher(ctx context.Context) {
+	syncRetries := time.Tick(syncRetryInterval)
+	for {
+		select {
+		case event := <-b.queue:
+			b.publishBatch(append([]Event{event}, b.drainQueue()...))
+		case <-syncRetries:
+			if b.hasLostEvents.Swap(false) {
+				b.publishBatch([]Event{{Name: SyncRequiredEvent}})
+			}
+		case <-ctx.Done():
+			b.publishBatch(b.drainQueue())
+			return
+		}
+	}
+}
+
+// RunSubscriber calls deliverEvent for each event of any process, in order, until ctx ends.
+func (b *Broker) RunSubscriber(ctx context.Context, deliverEvent func(context.Context, Event)) {
+	subscription := b.redis.Subscribe(ctx, b.channelName)
+	context.AfterFunc(ctx, func() { _ = subscription.Close() })
+
+	for received := range subscription.ChannelWithSubscriptions() {
+		// Redis confirms the subscription after each reconnection, and keeps no event for that gap.
+		events := []Event{{Name: SyncRequiredEvent}}
+		if message, ok := received.(*redis.Message); ok {
+			if err := json.Unmarshal([]byte(message.Payload), &events); err != nil {
+				slog.ErrorContext(ctx, "event batch not decoded", "channel", b.channelName, "error", err)
+				continue
+			}
+		}
+		for _, event := range events {
+			deliverEvent(ctx, event)
+		}
+	}
+}
+
+func (b *Broker) drainQueue() []Event {
+	var events []Event
+	for range len(b.queue) {
+		select {
+		case event := <-b.queue:
+			events = append(events, event)
+		default:
+		}
+	}
+	return events
+}
+
+func (b *Broker) publishBatch(events []Event) {
+	if len(events) == 0 {
+		return
+	}
+	if err := b.sendToRedis(events); err != nil {
+		b.hasLostEvents.Store(true)
+		slog.Warn("events not published; clients refetch when Redis answers", "event_count", len(events), "error", err)
+	}
+}
+
+func (b *Broker) sendToRedis(events []Event) error {
+	encoded, err := json.Marshal(events)
+	if err != nil {
+		return fmt.Errorf("encode events: %w", err)
+	}
+	ctx, cancel := context.WithTimeout(context.Background(), publishTimeout)
+	defer cancel()
+	return b.redis.Publish(ctx, b.channelName, encoded).Err()
+}
