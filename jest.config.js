@@ -1,3 +1,6 @@
+// A zone far from Lagos exposes any date that is shifted by the phone's time zone.
+process.env.TZ = 'America/Chicago';
+
 const UNTRANSPILED_PACKAGES = [
   '@?react-native',
   '@react-navigation',

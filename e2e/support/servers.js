@@ -4,15 +4,11 @@ import { createInterface } from 'node:readline';
 
 import { DEV_SERVER_BINARY, SERVER_DIRECTORY } from './paths';
 
-const DEFAULT_DATABASE_URL = 'postgres://postgres@127.0.0.1:5432/ulofix_dev?sslmode=disable';
-
 /** Starts a dev server on a free port, with a database of its own that is dropped when it stops. */
 export async function startDevServer({ isSeeded }) {
-  const databaseUrl = new URL(process.env.DATABASE_URL ?? DEFAULT_DATABASE_URL);
-  databaseUrl.pathname += `_e2e_${process.pid}`;
   const child = spawn(DEV_SERVER_BINARY, [`-seed=${isSeeded}`, '-ephemeral'], {
     cwd: SERVER_DIRECTORY,
-    env: { ...process.env, PORT: '0', DATABASE_URL: databaseUrl.href },
+    env: { ...process.env, PORT: '0' },
     stdio: ['ignore', 'pipe', 'inherit'],
   });
   const exit = once(child, 'exit');

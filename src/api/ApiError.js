@@ -34,7 +34,16 @@ export function createResponseError(status, body) {
   });
 }
 
+/** True when the record is gone or the user may no longer see it. */
+export function isAccessError(error) {
+  return error?.status === 403 || error?.status === 404;
+}
+
 /** Returns text for the user. The message of any other error is technical and is not shown. */
 export function getErrorMessage(error) {
-  return error instanceof ApiError ? error.message : 'Something went wrong. Please try again.';
+  if (!(error instanceof ApiError)) {
+    return 'Something went wrong. Please try again.';
+  }
+  // A field's message names the cause; the general message may only say that there is one.
+  return Object.values(error.fields)[0] ?? error.message;
 }

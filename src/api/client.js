@@ -58,6 +58,10 @@ export function createApiClient({ platform, token, onUnauthorized }) {
     );
     const body = parseJson(bodyText);
     assertSuccess(status, body);
+    if (body === undefined) {
+      // A captive portal answers 200 with its own page.
+      throw createConnectionError('network_failure');
+    }
     return body;
   }
 

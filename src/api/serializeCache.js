@@ -1,10 +1,13 @@
+import { isAccessError } from './ApiError';
+
 export const MAX_PERSISTED_QUERY_COUNT = 100;
 export const MAX_PERSISTED_PAGE_COUNT = 2;
 export const MAX_PERSISTED_CHARACTER_COUNT = 1_000_000;
 
 /** Serializes the most recently fetched queries that fit the limits above. */
 export function serializeCache(persistedClient) {
-  const candidates = [...persistedClient.clientState.queries]
+  const candidates = persistedClient.clientState.queries
+    .filter(query => !isAccessError(query.state.error))
     .sort((first, second) => second.state.dataUpdatedAt - first.state.dataUpdatedAt)
     .slice(0, MAX_PERSISTED_QUERY_COUNT)
     .map(trimQuery);

@@ -4,7 +4,7 @@ export const SessionContext = createContext(null);
 export const CurrentUserContext = createContext(null);
 export const ActiveRoleContext = createContext(null);
 
-/** Returns `{ isSignedIn, hasExpired, token, userStorage, startSession, signOut, expireSession }`. */
+/** Returns the session's state and actions, which `SessionProvider` lists. */
 export function useSession() {
   return useContext(SessionContext);
 }

@@ -34,6 +34,7 @@ export function SessionProvider({ children }) {
       token,
       userStorage: session?.userStorage,
       startSession: store.startSession,
+      replaceSession: store.replaceSession,
       expireSession: () => store.expireSession(token),
       signOut: () => {
         // Signing out must work offline. The token is erased here even if it is not revoked.

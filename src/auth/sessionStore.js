@@ -5,6 +5,7 @@ import { readStoredUser, removeStoredUser, writeStoredUser } from '../storage/st
 export function createSessionStore({ secureStore, storage, crashReporter }) {
   const listeners = new Set();
   let state = { isRestoring: true, session: null, hasExpired: false };
+  let isReplacing = false;
 
   function setSession(session, hasExpired = false) {
     state = { isRestoring: false, session, hasExpired };
@@ -36,6 +37,16 @@ export function createSessionStore({ secureStore, storage, crashReporter }) {
     setSession(buildSession(token, user));
   }
 
+  /** Runs a request that revokes the current token and resolves to the session that follows it. */
+  async function replaceSession(requestSession) {
+    isReplacing = true;
+    try {
+      await startSession(await requestSession());
+    } finally {
+      isReplacing = false;
+    }
+  }
+
   function endSession({ hasExpired }) {
     state.session.cacheStorage.destroy();
     removeStoredUser(storage);
@@ -43,9 +54,9 @@ export function createSessionStore({ secureStore, storage, crashReporter }) {
     setSession(null, hasExpired);
   }
 
-  /** Keeps the user's drafts. A token that a password change has replaced is ignored. */
+  /** Keeps the user's drafts. The rejection of a token that is, or is being, replaced is ignored. */
   function expireSession(rejectedToken) {
-    if (state.session?.token === rejectedToken) {
+    if (!isReplacing && state.session?.token === rejectedToken) {
       endSession({ hasExpired: true });
     }
   }
@@ -65,6 +76,7 @@ export function createSessionStore({ secureStore, storage, crashReporter }) {
     subscribe,
     restoreSession,
     startSession,
+    replaceSession,
     expireSession,
     discardSession,
   };

@@ -5,16 +5,19 @@ import { useEffect } from 'react';
 const MIN_REFETCH_INTERVAL_MS = 30_000;
 
 /** Refetches `query` when the user returns to a screen that stayed mounted. */
-export function useRefetchOnFocus({ refetch, dataUpdatedAt, isEnabled }) {
+export function useRefetchOnFocus(
+  { refetch, dataUpdatedAt, isPending },
+  { minIntervalMs = MIN_REFETCH_INTERVAL_MS } = {},
+) {
   const navigation = useNavigation();
 
   useEffect(
     () =>
       navigation.addListener('focus', () => {
-        if (isEnabled && Date.now() - dataUpdatedAt > MIN_REFETCH_INTERVAL_MS) {
+        if (!isPending && Date.now() - dataUpdatedAt >= minIntervalMs) {
           refetch({ cancelRefetch: false });
         }
       }),
-    [navigation, refetch, dataUpdatedAt, isEnabled],
+    [navigation, refetch, dataUpdatedAt, isPending, minIntervalMs],
   );
 }

@@ -80,7 +80,7 @@ function renderTabFrame(props) {
 }
 
 const styles = StyleSheet.create({
-  label: { ...typography.badge, marginTop: 2 },
+  label: { ...typography.badge, fontFamily: 'System', marginTop: 2 },
   icon: {
     width: 52,
     height: 28,

@@ -3,6 +3,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { renderAsync } from '@testing-library/react-native';
 
 import { AppProviders } from '../AppProviders';
+import { useSession } from '../auth/SessionContext';
 import { renderStackFrame } from '../navigation/RouteFrame';
 import { prepareDevice } from './prepareDevice';
 
@@ -10,6 +11,11 @@ const Stack = createNativeStackNavigator();
 
 function PreviousScreen() {
   return null;
+}
+
+/** Removes the screen at sign-in or sign-out, as the root navigator does. */
+function SessionGuard({ isSignedInScreen, children }) {
+  return useSession().isSignedIn === isSignedInScreen ? children : null;
 }
 
 /**
@@ -30,10 +36,12 @@ export async function renderScreen(Component, { params, ...deviceOptions } = {})
 
   await renderAsync(
     <AppProviders platform={device.platform} navigationProps={navigationProps}>
-      <Stack.Navigator screenOptions={{ headerShown: false }} screenLayout={renderStackFrame}>
-        <Stack.Screen name="Previous" component={PreviousScreen} />
-        <Stack.Screen name="ScreenUnderTest" component={Component} />
-      </Stack.Navigator>
+      <SessionGuard isSignedInScreen={deviceOptions.user !== null}>
+        <Stack.Navigator screenOptions={{ headerShown: false }} screenLayout={renderStackFrame}>
+          <Stack.Screen name="Previous" component={PreviousScreen} />
+          <Stack.Screen name="ScreenUnderTest" component={Component} />
+        </Stack.Navigator>
+      </SessionGuard>
     </AppProviders>,
   );
 

@@ -1,8 +1,8 @@
 import '@shopify/flash-list/jestSetup';
 import 'react-native-gesture-handler/jestSetup';
 
-import { notifyManager, timeoutManager } from '@tanstack/react-query';
-import { act, configure } from '@testing-library/react-native';
+import { timeoutManager } from '@tanstack/react-query';
+import { configure } from '@testing-library/react-native';
 
 jest.mock(
   'react-native-safe-area-context',
@@ -13,8 +13,11 @@ jest.mock(
 jest.setTimeout(90_000);
 configure({ asyncUtilTimeout: 10_000 });
 
-// Query results arrive outside any event, so React must be told that the updates are expected.
-notifyManager.setNotifyFunction(notify => act(notify));
+// Queries, lists and navigators update on timers of their own, outside `act`. Tests wait for
+// conditions instead of flushing those timers, so React's warning about them does not apply.
+beforeEach(() => {
+  global.IS_REACT_ACT_ENVIRONMENT = false;
+});
 
 // The cache's garbage collection timers must not keep the process alive.
 timeoutManager.setTimeoutProvider({

@@ -32,6 +32,12 @@ export const ROLES = {
   },
 };
 
+export const ROLE_OPTIONS = Object.entries(ROLES).map(([value, role]) => ({
+  ...role,
+  value,
+  label: role.title,
+}));
+
 export function isProfessionalRole(role) {
   return role === 'artisan' || role === 'supplier';
 }

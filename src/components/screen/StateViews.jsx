@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
-import { getErrorMessage } from '../../api/ApiError';
+import { getErrorMessage, isAccessError } from '../../api/ApiError';
 import { colors, radii, spacing } from '../../theme';
 import { AppText } from '../AppText';
 import { Button } from '../Button';
@@ -48,7 +48,7 @@ export function Skeleton({ cardCount = 3 }) {
 
 /** What to show for a query that has no data: a skeleton, or why it did not load. */
 export function QueryFallback({ query }) {
-  if (isAccessLost(query)) {
+  if (isAccessError(query.error)) {
     return (
       <EmptyState
         icon="eye-off-outline"
@@ -83,13 +83,9 @@ export function QueryFallback({ query }) {
   return <Skeleton />;
 }
 
-function isAccessLost({ error }) {
-  return error?.status === 403 || error?.status === 404;
-}
-
 /** Returns the data to show. Cached data outlives a failed refetch, but not a loss of access. */
 export function getVisibleData(query) {
-  return isAccessLost(query) ? undefined : query.data;
+  return isAccessError(query.error) ? undefined : query.data;
 }
 
 const styles = StyleSheet.create({

@@ -8,7 +8,7 @@ import {
   PasswordField,
   useZodForm,
 } from '../../components';
-import { ROLES } from '../../utils/roles';
+import { ROLE_OPTIONS } from '../../utils/roles';
 import { emailSchema, newPasswordSchema } from '../../utils/schemas';
 
 const signUpSchema = z.object({
@@ -16,12 +16,6 @@ const signUpSchema = z.object({
   password: newPasswordSchema,
   roles: z.array(z.string()).min(1, 'Choose at least one.'),
 });
-
-const ROLE_OPTIONS = Object.entries(ROLES).map(([value, role]) => ({
-  ...role,
-  value,
-  label: role.title,
-}));
 
 export function SignUpScreen({ navigation }) {
   const form = useZodForm(signUpSchema, { email: '', password: '', roles: [] });

@@ -1,1 +1,5 @@
+import { HomeScreen } from './HomeScreen';
+
 export const stackRoutes = [];
+
+export const tabComponents = { HomeTab: HomeScreen };

@@ -1,6 +1,7 @@
 import { useRefreshCurrentUser } from '../../api/account';
 import { Card, DetailRow, PhotoStrip, Screen, Section } from '../../components';
 import { formatTrades } from '../../utils/trades';
+import { formatServiceArea } from './professionalCopy';
 import { ResubmissionForm } from './ResubmissionForm';
 import { useVerification } from './useVerification';
 import { VerificationGate } from './VerificationGate';
@@ -26,7 +27,7 @@ export function VerificationScreen({ navigation, route }) {
         ) : (
           <DetailRow label="Business" value={profile.business_name} />
         )}
-        <DetailRow label="Area" value={`${profile.radius_km} km around ${profile.area_name}`} />
+        <DetailRow label="Area" value={formatServiceArea(profile)} />
       </Card>
     </Section>
   );

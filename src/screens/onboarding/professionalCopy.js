@@ -13,3 +13,8 @@ export const PROFESSIONAL_COPY = {
     workNoun: 'requests',
   },
 };
+
+/** `Within 10 km of Yaba` */
+export function formatServiceArea(profile) {
+  return `Within ${profile.radius_km} km of ${profile.area_name}`;
+}

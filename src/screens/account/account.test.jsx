@@ -1,0 +1,83 @@
+import { screen, waitFor } from '@testing-library/react-native';
+
+import { buildUser, fillField, pressButton, renderScreen } from '../../testing';
+import { AccountDeletionScreen } from './AccountDeletionScreen';
+import { AddRoleScreen } from './AddRoleScreen';
+import { ChangePasswordScreen } from './ChangePasswordScreen';
+import { SettingsScreen } from './SettingsScreen';
+
+const NOT_REQUESTED = { blockers: [], wallet_balance_kobo: 0 };
+const REQUESTED = {
+  ...NOT_REQUESTED,
+  requested_at: '2027-01-08T09:00:00Z',
+  erase_at: '2027-01-22T09:00:00Z',
+};
+
+function renderDeletion(status) {
+  return renderScreen(AccountDeletionScreen, {
+    responses: {
+      'GET /me/deletion-request': status,
+      'POST /me/deletion-request': REQUESTED,
+      'DELETE /me/deletion-request': NOT_REQUESTED,
+    },
+  });
+}
+
+test('signing out revokes the session and clears the keychain', async () => {
+  const { server, platform } = await renderScreen(SettingsScreen, {
+    responses: { 'POST /auth/logout': null },
+  });
+
+  await pressButton('Sign out');
+  await pressButton('Yes, sign out');
+
+  await waitFor(() => expect(server.getRequests('POST /auth/logout')).toHaveLength(1));
+  expect(await platform.secureStore.getToken()).toBeNull();
+});
+
+test('changing the password stores the new token', async () => {
+  const { platform, getCurrentRoute } = await renderScreen(ChangePasswordScreen, {
+    responses: { 'PUT /me/password': { token: 'new-token', user: buildUser() } },
+  });
+
+  await fillField('Current password', 'old password');
+  await fillField('New password', 'new password');
+  await pressButton('Change password');
+
+  await waitFor(() => expect(getCurrentRoute().name).toBe('Previous'));
+  expect(await platform.secureStore.getToken()).toBe('new-token');
+});
+
+test('only the roles that the user lacks can be added', async () => {
+  await renderScreen(AddRoleScreen, {
+    user: buildUser({ roles: ['client', 'landlord', 'manager', 'artisan'] }),
+  });
+
+  expect(await screen.findByRole('radio')).toHaveTextContent(/Supplier/);
+});
+
+test('a blocker is named and disables deletion', async () => {
+  const message = '₦13,000.00 is held for Leaking sink.';
+  await renderDeletion({ ...NOT_REQUESTED, blockers: [{ code: 'escrow_held', message }] });
+
+  expect(await screen.findByText(message)).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Delete my account' })).toBeDisabled();
+});
+
+test('a deletion request shows the date of erasure', async () => {
+  await renderDeletion(NOT_REQUESTED);
+
+  await pressButton('Delete my account');
+  await fillField('Password', 'my password');
+  await pressButton('Request deletion');
+
+  expect(await screen.findByText('Your account will be deleted on 22 Jan 2027')).toBeOnTheScreen();
+});
+
+test('a deletion request can be cancelled', async () => {
+  await renderDeletion(REQUESTED);
+
+  await pressButton('Keep my account');
+
+  expect(await screen.findByText('Your account will not be deleted.')).toBeOnTheScreen();
+});

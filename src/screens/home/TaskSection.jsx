@@ -1,0 +1,31 @@
+import { AppText, ListRow, RowGroup, Section } from '../../components';
+import { useOpenLink } from '../../hooks/useOpenLink';
+import { describeTask } from './describeTask';
+
+export function TaskSection({ tasks }) {
+  if (tasks.length === 0) {
+    return null;
+  }
+  return (
+    <Section title="Needs you now">
+      <RowGroup>
+        {tasks.map(task => (
+          <TaskRow key={`${task.kind} ${task.link}`} task={task} />
+        ))}
+      </RowGroup>
+    </Section>
+  );
+}
+
+function TaskRow({ task }) {
+  const openLink = useOpenLink();
+  const { icon, tone, action, detail } = describeTask(task);
+  return (
+    <ListRow icon={icon} tone={tone} title={action} onPress={() => openLink(task.link)}>
+      <AppText variant="caption" numberOfLines={1}>
+        {task.title}
+      </AppText>
+      {Boolean(detail) && <AppText variant="label">{detail}</AppText>}
+    </ListRow>
+  );
+}
