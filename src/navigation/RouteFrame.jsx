@@ -23,5 +23,6 @@ export function RouteFrame({ Header, hasTabBar = false, options, navigation, chi
 }
 
 export function renderStackFrame(props) {
-  return <RouteFrame Header={StackHeader} {...props} />;
+  // A link to another record reuses the open route. The key drops the previous record's state.
+  return <RouteFrame key={props.route.path} Header={StackHeader} {...props} />;
 }

@@ -48,7 +48,7 @@ export function useFormSubmit(
   return useAsyncAction(() => form.handleSubmit(submitValues)());
 }
 
-/** Returns true when there were field errors and the form has a field for each. */
+/** Returns true when there were field errors and each is shown on its field. */
 function applyFieldErrors(form, messagesByField, fieldNames) {
   const errors = Object.entries(messagesByField).map(([field, message]) => ({
     name: fieldNames[field] ?? field,
@@ -58,5 +58,7 @@ function applyFieldErrors(form, messagesByField, fieldNames) {
   matchedErrors.forEach(({ name, message }, index) =>
     form.setError(name, { type: 'server', message }, { shouldFocus: index === 0 }),
   );
-  return errors.length > 0 && matchedErrors.length === errors.length;
+  // A list of rows has no single field, so its error is shown above the submit button as well.
+  const shownErrors = matchedErrors.filter(({ name }) => !Array.isArray(form.getValues(name)));
+  return errors.length > 0 && shownErrors.length === errors.length;
 }
