@@ -1,0 +1,48 @@
+package order
+
+import (
+	"fmt"
+
+	"github.com/google/uuid"
+
+	"ulofix/server/api"
+	"ulofix/server/internal/database"
+)
+
+// WithdrawSupplierQuotes withdraws every sent quote of supplierID and closes the checkouts open on them.
+func WithdrawSupplierQuotes(tx *database.Session, supplierID uuid.UUID) error {
+	var quoteIDs []uuid.UUID
+	err := tx.Model(&Quote{}).Where("supplier_id = ? AND status = 'sent'", supplierID).Order("request_id").Pluck("id", &quoteIDs).Error
+	if err != nil {
+		return fmt.Errorf("list sent quotes of supplier %s: %w", supplierID, err)
+	}
+	for _, quoteID := range quoteIDs {
+		locked, err := lockQuote(tx, quoteID)
+		if err != nil {
+			return err
+		}
+		if locked.quote.Status != api.QuoteStatusSent {
+			continue
+		}
+		if err := locked.removeQuote(tx, api.QuoteStatusWithdrawn); err != nil {
+			return err
+		}
+	}
+	return nil
+}
+
+// removeQuote ends a sent quote as withdrawn or expired, with any checkout that is open on it.
+func (l *lockedQuote) removeQuote(tx *database.Session, status api.QuoteStatus) error {
+	if l.pending.isForQuote(l.quote.ID) {
+		if err := l.pending.closeCheckout(tx); err != nil {
+			return err
+		}
+	}
+	if err := endQuote(tx, l.quote.ID, status); err != nil {
+		return err
+	}
+	if err := l.request.setQuoteCount(tx, l.request.QuoteCount-1); err != nil {
+		return err
+	}
+	return l.request.notifyUsers(tx, buildQuoteEndedMessage(l.request, status), l.request.BuyerID)
+}
