@@ -15,7 +15,7 @@ import (
 type orderRole int
 
 const (
-	// roleObserver can only view: the job's artisan, or a team member who did not report the job.
+	// roleObserver can only view: the job's artisan, or a tenant or team member who did not report the job.
 	roleObserver orderRole = iota
 	// roleClient is a party on the buying side who cannot release the escrow, such as a tenant.
 	roleClient
@@ -59,15 +59,14 @@ func (o *Order) getRole(session *database.Session, userID uuid.UUID, isPaidByApp
 	if err != nil {
 		return roleObserver, err
 	}
-	isPayer := userID == o.BuyerID
 	switch {
 	case access.IsArtisan && o.isFunded():
 		return roleObserver, nil
 	case !access.isClient():
 		return roleObserver, errOrderNotFound
-	case isPaidByApprover && access.IsApprover, !isPaidByApprover && isPayer:
+	case isPaidByApprover && access.IsApprover, !isPaidByApprover && userID == o.BuyerID:
 		return roleConfirmer, nil
-	case isPayer, access.IsOccupant, access.IsRequester, access.IsApprover:
+	case access.IsRequester, access.IsApprover:
 		return roleClient, nil
 	}
 	return roleObserver, nil
