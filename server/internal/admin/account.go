@@ -8,6 +8,7 @@ import (
 
 	"github.com/google/uuid"
 
+	"ulofix/server/api"
 	"ulofix/server/internal/auth"
 	"ulofix/server/internal/database"
 	"ulofix/server/internal/user"
@@ -24,6 +25,9 @@ type Admin struct {
 	PasswordHash string
 	CreatedAt    time.Time
 }
+
+// ToAPI returns the admin without the password hash.
+func (a Admin) ToAPI() api.Admin { return api.Admin{ID: a.ID, Email: a.Email, Name: a.Name} }
 
 // CreateAdmin adds an admin. Only the command line calls it.
 func (s *Service) CreateAdmin(ctx context.Context, email, name, password string) (*Admin, error) {
@@ -44,6 +48,15 @@ func (s *Service) CreateAdmin(ctx context.Context, email, name, password string)
 		return nil, fmt.Errorf("create admin: %w", err)
 	}
 	return account, nil
+}
+
+// GetAdmin returns the account of the signed-in adminID.
+func (s *Service) GetAdmin(ctx context.Context, adminID uuid.UUID) (api.Admin, error) {
+	account, err := database.GetRow[Admin](s.DB.NewSession(ctx).Where("id = ?", adminID), auth.ErrInvalidSession)
+	if err != nil {
+		return api.Admin{}, err
+	}
+	return account.ToAPI(), nil
 }
 
 // FindAdminByEmail returns the admin with the normalized email, if there is one.

@@ -36,3 +36,11 @@ func AttachMedia(tx *database.Session, ownerID uuid.UUID, purpose api.MediaPurpo
 	}
 	return notFoundError
 }
+
+// DetachMedia reverses AttachMedia for uploads that no record refers to any more, so they are removed.
+func DetachMedia(tx *database.Session, mediaIDs []uuid.UUID) error {
+	if err := tx.Exec("UPDATE media SET is_attached = false WHERE id = ANY(?)", database.UUIDArray(mediaIDs)).Error; err != nil {
+		return fmt.Errorf("detach media %v: %w", mediaIDs, err)
+	}
+	return nil
+}

@@ -21,9 +21,10 @@ type Limit struct {
 	ExceededError error
 }
 
+// key_hash is not the first value, because GORM expands a slice that follows a parenthesis.
 const recordAttemptSQL = `
-	INSERT INTO attempt_counters AS counter (key_hash, attempt_count, expires_at)
-	VALUES (@key_hash, 1, @expires_at)
+	INSERT INTO attempt_counters AS counter (attempt_count, key_hash, expires_at)
+	VALUES (1, @key_hash, @expires_at)
 	ON CONFLICT (key_hash) DO UPDATE SET
 		attempt_count = CASE WHEN counter.expires_at <= @now THEN 1 ELSE counter.attempt_count + 1 END,
 		expires_at = CASE WHEN counter.expires_at <= @now OR counter.attempt_count + 1 = @max_attempts
@@ -47,6 +48,11 @@ func (l Limit) RecordAttempt(session *database.Session, subject string) error {
 		return l.ExceededError
 	}
 	return nil
+}
+
+// UndoAttempt uncounts one attempt that failed through no fault of subject.
+func (l Limit) UndoAttempt(session *database.Session, subject string) error {
+	return session.Exec("UPDATE attempt_counters SET attempt_count = attempt_count - 1 WHERE key_hash = ?", l.hashKey(subject)).Error
 }
 
 // ResetAttempts forgets the attempts of subject.
