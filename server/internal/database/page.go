@@ -43,26 +43,31 @@ type Position[Key any] struct {
 	ID  uuid.UUID `json:"id"`
 }
 
-// FindPage returns one page of query, and the cursor of the next page or nil after the last.
-func FindPage[Row, Key any](query *gorm.DB, page PageRequest, keyset Keyset[Row, Key]) ([]Row, *string, error) {
+// LimitToPage restricts query to the rows of page, plus one that shows whether another page follows.
+// Apply it to each branch of a UNION, into which PostgreSQL pushes neither ORDER BY nor LIMIT.
+func LimitToPage[Row, Key any](query *gorm.DB, page PageRequest, keyset Keyset[Row, Key]) *gorm.DB {
 	comparison, direction := ">", " ASC"
 	if keyset.Descending {
 		comparison, direction = "<", " DESC"
 	}
-	if page.Cursor != "" {
-		position, err := DecodeCursor[Key](page.Cursor)
-		if err != nil {
-			return nil, nil, err
-		}
-		condition := fmt.Sprintf("(%s, %s) %s (?, ?)", keyset.KeyColumn, keyset.IDColumn, comparison)
-		query = query.Where(condition, position.Key, position.ID)
+	query = query.Order(keyset.KeyColumn + direction + ", " + keyset.IDColumn + direction).Limit(page.Limit + 1)
+	if page.Cursor == "" {
+		return query
 	}
+	position, err := DecodeCursor[Key](page.Cursor)
+	if err != nil {
+		query.Error = err
+		return query
+	}
+	condition := fmt.Sprintf("(%s, %s) %s (?, ?)", keyset.KeyColumn, keyset.IDColumn, comparison)
+	return query.Where(condition, position.Key, position.ID)
+}
 
-	// The extra row shows whether another page follows.
+// FindPage returns one page of query, and the cursor of the next page or nil after the last.
+func FindPage[Row, Key any](query *gorm.DB, page PageRequest, keyset Keyset[Row, Key]) ([]Row, *string, error) {
 	rows := make([]Row, 0, page.Limit+1)
-	order := keyset.KeyColumn + direction + ", " + keyset.IDColumn + direction
-	if err := query.Order(order).Limit(page.Limit + 1).Find(&rows).Error; err != nil {
-		return nil, nil, fmt.Errorf("find page ordered by %s: %w", order, err)
+	if err := LimitToPage(query, page, keyset).Find(&rows).Error; err != nil {
+		return nil, nil, fmt.Errorf("find page ordered by %s: %w", keyset.KeyColumn, err)
 	}
 	if len(rows) <= page.Limit {
 		return rows, nil, nil
