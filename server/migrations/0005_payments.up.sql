@@ -84,6 +84,7 @@ CREATE TABLE charges (
     checkout_id uuid NOT NULL REFERENCES checkouts,
     escrow_id uuid NOT NULL REFERENCES escrows,
     reference text NOT NULL UNIQUE,
+    amount_kobo bigint NOT NULL CHECK (amount_kobo > 0),
     -- Null until the gateway has answered about this reference.
     status text CHECK (status IN ('pending', 'succeeded', 'failed')),
     attempt_number integer NOT NULL,

@@ -110,6 +110,11 @@ func (e *Escrow) CancelConfirmationRequest(tx *database.Session) error {
 	return e.updateColumns(tx, map[string]any{"confirmation_requested_at": nil})
 }
 
+// MarkReminded records that the client was reminded of this confirmation request.
+func (e *Escrow) MarkReminded(tx *database.Session) error {
+	return e.updateColumns(tx, map[string]any{"reminded_at": tx.Now})
+}
+
 // MarkDisputed freezes the escrow until SettleFunds.
 func (e *Escrow) MarkDisputed(tx *database.Session) error {
 	return e.changeStatus(tx, api.EscrowStatusDisputed, map[string]any{"confirmation_requested_at": nil})

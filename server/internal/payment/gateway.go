@@ -4,6 +4,7 @@ package payment
 import (
 	"context"
 	"errors"
+	"fmt"
 	"net/http"
 	"time"
 
@@ -65,4 +66,15 @@ type Result struct {
 	Transactions []Transaction
 	// FailureReason is in the user's words.
 	FailureReason string
+}
+
+// VerifyReference calls gateway.Verify under CallTimeout.
+func VerifyReference(ctx context.Context, gateway Gateway, reference string) (Result, error) {
+	ctx, cancel := context.WithTimeout(ctx, CallTimeout)
+	defer cancel()
+	result, err := gateway.Verify(ctx, reference)
+	if err != nil {
+		return Result{}, fmt.Errorf("verify reference %s: %w", reference, err)
+	}
+	return result, nil
 }

@@ -2,7 +2,6 @@ package wallet
 
 import (
 	"fmt"
-	"time"
 
 	"github.com/google/uuid"
 
@@ -11,20 +10,6 @@ import (
 	"ulofix/server/internal/ledger"
 	"ulofix/server/internal/money"
 )
-
-// Transaction is one line of a user's wallet history.
-type Transaction struct {
-	ID         uuid.UUID
-	UserID     uuid.UUID
-	Kind       api.WalletTransactionKind
-	AmountKobo money.Kobo
-	Status     api.PayoutStatus
-	EscrowID   *uuid.UUID
-	CreatedAt  time.Time
-}
-
-// TableName implements GORM's Tabler.
-func (Transaction) TableName() string { return "wallet_transactions" }
 
 // Credit is money that enters the wallet of UserID because of the escrow EscrowID.
 type Credit struct {
