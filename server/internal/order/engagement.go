@@ -10,6 +10,7 @@ import (
 	"ulofix/server/internal/database"
 	"ulofix/server/internal/escrow"
 	"ulofix/server/internal/money"
+	"ulofix/server/internal/professional"
 )
 
 // engagement is an order with its request and escrow. It implements escrow.Engagement.
@@ -134,7 +135,7 @@ func (e *engagement) markReceived(tx *database.Session) error {
 	if err := e.order.changeStatus(tx, api.OrderStatusReceived, nil); err != nil {
 		return err
 	}
-	return nil
+	return professional.RecordCompletion(tx, e.order.SupplierID, api.ProfessionalKindSupplier)
 }
 
 func (e *engagement) markCancelled(tx *database.Session, reason *string) error {

@@ -28,8 +28,7 @@ func buildInvitationMessage(request *Request) notification.Content {
 }
 
 func buildStaleRequestMessage(request *Request) notification.Content {
-	return buildMessage("Request closed", "Your request for %s was open for %d days. Make a new one if you still need it.",
-		request.Title, requestLifetimeDays)
+	return buildMessage("Request closed", "Your request for %s has closed without an order. Make a new one if you still need it.", request.Title)
 }
 
 func buildQuoteSentMessage(request *Request, quote *Quote) notification.Content {

@@ -23,7 +23,8 @@ const (
 		JOIN users AS buyers ON buyers.id = orders.buyer_id
 		LEFT JOIN professional_profiles ON professional_profiles.user_id = orders.supplier_id AND professional_profiles.kind = 'supplier'`
 
-	isFundedCondition = "orders.status NOT IN ('pending_payment', 'expired')"
+	isUnsettledCondition = "orders.status IN ('pending_payment', 'paid', 'dispatched', 'delivered', 'disputed')"
+	isFundedCondition    = "orders.status NOT IN ('pending_payment', 'expired')"
 
 	// isVisibleToClientCondition matches the orders in which Order.getRole gives @user_id a role on the buying side.
 	isVisibleToClientCondition = `orders.id = ANY(ARRAY(
@@ -32,11 +33,6 @@ const (
 		UNION ALL SELECT orders.id FROM property_access JOIN orders USING (property_id) WHERE property_access.user_id = @user_id
 		UNION ALL SELECT order_id FROM material_requests WHERE buyer_id = @user_id AND is_delivered_to_job AND order_id IS NOT NULL))`
 )
-
-var orderStateConditions = map[api.ListState]string{
-	api.ListStateActive:   "orders.status IN ('pending_payment', 'paid', 'dispatched', 'delivered', 'disputed')",
-	api.ListStateFinished: "orders.status IN ('received', 'cancelled')",
-}
 
 type orderSummaryRow struct {
 	Order
@@ -58,9 +54,7 @@ var orderKeyset = database.Keyset[orderSummaryRow, time.Time]{
 // An expired order is left out, because its request is still there to be ordered again.
 func (s *Service) ListOrders(ctx context.Context, userID uuid.UUID, params api.ListOrdersParams) (api.OrderSummaryPage, error) {
 	query := filterBySide(queryOrders(s.DB.NewSession(ctx)), userID, lo.FromPtr(params.Side))
-	if params.State != nil {
-		query = query.Where(orderStateConditions[*params.State])
-	}
+	query = filterByState(query, params.State, isUnsettledCondition)
 	rows, nextCursor, err := database.FindPage(query, database.NewPageRequest(params.Cursor, params.Limit), orderKeyset)
 	items := lo.Map(rows, func(row orderSummaryRow, _ int) api.OrderSummary { return row.toAPI() })
 	return api.OrderSummaryPage{Items: items, NextCursor: nextCursor}, err

@@ -23,13 +23,10 @@ type Request struct {
 	PropertyID *uuid.UUID
 	Title      string
 	Items      []api.MaterialItemInput `gorm:"serializer:json"`
-	// IsDeliveredToJob means that Address, Lat and Lng are the job's, which the buyer may not be allowed to see.
+	// IsDeliveredToJob means that Location is the job's, which the buyer may not be allowed to see.
 	IsDeliveredToJob bool
-	Address          string
-	AreaName         string
-	Lat              float64
-	Lng              float64
-	Status           api.MaterialRequestStatus
+	property.Location
+	Status api.MaterialRequestStatus
 	// QuoteCount is the number of sent quotes.
 	QuoteCount int
 	// OrderID is the funded order.
