@@ -22,13 +22,31 @@ function runReactNative(args, { stdout = 'inherit' } = {}) {
   return execFileSync(process.execPath, [cliPath, ...args], {
     cwd: PROJECT_DIRECTORY,
     env: { ...process.env, ...RELEASE_ENVIRONMENT },
+    encoding: 'utf8',
     stdio: ['ignore', stdout, 'inherit'],
   });
 }
 
-function findAutolinkingErrors() {
-  const { dependencies } = JSON.parse(runReactNative(['config'], { stdout: 'pipe' }));
-  console.log(`autolinking: ${Object.keys(dependencies).length} native libraries`);
+function recreateOutputDirectory(name) {
+  const outputDirectory = path.join(PROJECT_DIRECTORY, 'dist', name);
+  fs.rmSync(outputDirectory, { recursive: true, force: true });
+  fs.mkdirSync(outputDirectory, { recursive: true });
+  return outputDirectory;
+}
+
+// `pod install` leaves the same file. Without it, codegen also writes into node_modules.
+function runCodegen(autolinkingJson) {
+  const outputDirectory = recreateOutputDirectory('codegen');
+  const autolinkingDirectory = recreateOutputDirectory('codegen/build/generated/autolinking');
+  fs.writeFileSync(path.join(autolinkingDirectory, 'autolinking.json'), autolinkingJson);
+  runReactNative(['codegen', `--outputPath=${outputDirectory}`], { stdout: 'pipe' });
+}
+
+function checkNativeLibraries() {
+  const autolinkingJson = runReactNative(['config'], { stdout: 'pipe' });
+  runCodegen(autolinkingJson);
+  const { dependencies } = JSON.parse(autolinkingJson);
+  console.log(`autolinking and codegen: ${Object.keys(dependencies).length} native libraries`);
   return Object.values(dependencies).flatMap(({ name, platforms }) =>
     PLATFORMS.filter(platform => !platforms[platform]).map(
       platform => `${platform}: ${name} is not autolinked`,
@@ -68,21 +86,15 @@ function findBundleErrors({ content, sourcePaths }) {
   return errors;
 }
 
-function checkPlatform(platform) {
-  const outputDirectory = path.join(PROJECT_DIRECTORY, 'dist', platform);
-  fs.rmSync(outputDirectory, { recursive: true, force: true });
-  fs.mkdirSync(outputDirectory, { recursive: true });
-  runReactNative(['codegen', `--platform=${platform}`, `--outputPath=${outputDirectory}`], {
-    stdout: 'pipe',
-  });
-  const bundle = buildBundle(platform, outputDirectory);
+function checkBundle(platform) {
+  const bundle = buildBundle(platform, recreateOutputDirectory(platform));
   const megabytes = (bundle.content.length / 1e6).toFixed(2);
   console.log(`${platform}: ${megabytes} MB, ${bundle.sourcePaths.length} modules`);
   return findBundleErrors(bundle).map(message => `${platform}: ${message}`);
 }
 
 if (require.main === module) {
-  for (const message of [...findAutolinkingErrors(), ...PLATFORMS.flatMap(checkPlatform)]) {
+  for (const message of [...checkNativeLibraries(), ...PLATFORMS.flatMap(checkBundle)]) {
     console.error(`error: ${message}`);
     process.exitCode = 1;
   }
