@@ -4,6 +4,7 @@ export { CountBadge, StatusPill, VerifiedBadge } from './Badges';
 export { Button } from './Button';
 export { Card, RowGroup } from './Card';
 export { Chip, FilterChips } from './Chips';
+export { ComparisonTable } from './ComparisonTable';
 export { DetailRow } from './DetailRow';
 export { DocumentButton } from './DocumentButton';
 export { Icon, IconLabel, IconTile } from './Icon';

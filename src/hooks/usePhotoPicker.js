@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { Platform } from 'react-native';
 
 import { usePlatform } from '../platform/PlatformContext';
 
@@ -11,7 +12,10 @@ export function usePhotoPicker({ limit = 1, onSelect }) {
   const [failure, setFailure] = useState(null);
 
   function handleResult(source, { status, uris }) {
-    setFailure(status === 'denied' || status === 'unavailable' ? { source, status } : null);
+    // iOS reports a camera that was refused permission as cancelled.
+    const mayBeDenied = Platform.OS === 'ios' && source === 'camera' && status === 'cancelled';
+    const hasFailed = mayBeDenied || status === 'denied' || status === 'unavailable';
+    setFailure(hasFailed ? { source, status } : null);
     if (status === 'selected') {
       // Older Android galleries ignore the selection limit.
       onSelect(uris.slice(0, limit));

@@ -3,6 +3,7 @@ import { Notice } from '../Notice';
 
 const FAILURE_MESSAGES = {
   camera: {
+    cancelled: 'Camera not showing? Use your gallery, or allow the camera in Settings.',
     denied: 'Camera access is off for Ulofix. Use your gallery, or allow it in Settings.',
     unavailable: 'The camera could not open. Use your gallery, or check Settings.',
   },

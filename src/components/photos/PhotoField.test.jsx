@@ -1,4 +1,5 @@
 import { screen, waitFor } from '@testing-library/react-native';
+import { Platform } from 'react-native';
 import { z } from 'zod';
 
 import { pressButton } from '../../testing';
@@ -65,4 +66,14 @@ test('a denied camera offers the gallery and Settings', async () => {
 
   expect(await screen.findByRole('button', { name: 'Use gallery' })).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: 'Open Settings' })).toBeOnTheScreen();
+});
+
+test('a cancelled camera offers Settings only on iOS, where it may have been denied', async () => {
+  const { platform } = await renderPhotoForm();
+  platform.imagePicker.takePhoto.mockResolvedValue({ status: 'cancelled' });
+
+  await pressButton('Take photo');
+
+  const hasSettingsButton = screen.queryByRole('button', { name: 'Open Settings' }) !== null;
+  expect(hasSettingsButton).toBe(Platform.OS === 'ios');
 });
