@@ -1,1 +1,2 @@
-DROP TABLE favourites, professional_profiles, media, audit_entries, admin_sessions, admins, sessions, users;
+DROP TABLE favourites, professional_profiles, media, audit_entries, admin_sessions, admins,
+    password_resets, signups, sessions, users;

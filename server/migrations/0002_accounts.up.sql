@@ -20,6 +20,24 @@ CREATE TABLE sessions (
     expires_at timestamptz NOT NULL
 );
 CREATE INDEX ON sessions (user_id);
+CREATE INDEX ON sessions (expires_at);
+
+CREATE TABLE signups (
+    id uuid PRIMARY KEY,
+    email text NOT NULL,
+    password_hash text NOT NULL,
+    roles text[] NOT NULL,
+    code_hash text NOT NULL,
+    code_expires_at timestamptz NOT NULL,
+    expires_at timestamptz NOT NULL
+);
+CREATE INDEX ON signups (email);
+
+CREATE TABLE password_resets (
+    email text PRIMARY KEY,
+    code_hash text NOT NULL,
+    expires_at timestamptz NOT NULL
+);
 
 CREATE TABLE admins (
     id uuid PRIMARY KEY,
@@ -44,6 +62,7 @@ CREATE TABLE audit_entries (
     created_at timestamptz NOT NULL
 );
 CREATE INDEX ON audit_entries (created_at, id);
+CREATE INDEX ON audit_entries (subject_id);
 CREATE TRIGGER audit_entries_append_only BEFORE UPDATE OR DELETE OR TRUNCATE ON audit_entries
     FOR EACH STATEMENT EXECUTE FUNCTION reject_modification();
 
@@ -86,3 +105,4 @@ CREATE TABLE favourites (
     PRIMARY KEY (user_id, subject_id, kind),
     FOREIGN KEY (subject_id, kind) REFERENCES professional_profiles ON DELETE CASCADE
 );
+CREATE INDEX ON favourites (subject_id, kind);

@@ -40,3 +40,8 @@ func (s *Service) AuthenticateToken(ctx context.Context, token string) (*Session
 	}
 	return database.GetRow[Session](s.DB.NewSession(ctx).Where("id = ?", sessionID), auth.ErrInvalidSession)
 }
+
+// SignOut revokes sessionID.
+func (s *Service) SignOut(ctx context.Context, sessionID uuid.UUID) error {
+	return s.DB.NewSession(ctx).Delete(&Session{ID: sessionID}).Error
+}
