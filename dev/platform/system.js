@@ -6,4 +6,12 @@ export const system = {
   async openUrl(url) {
     window.open(url, '_blank', 'noopener');
   },
+
+  copyText(text) {
+    navigator.clipboard.writeText(text);
+  },
+
+  async shareText(text) {
+    window.alert(`On a phone, this opens the share sheet with:\n\n${text}`);
+  },
 };

@@ -1,6 +1,9 @@
-import { Linking } from 'react-native';
+import { Clipboard, Linking, Share } from 'react-native';
 
 export const system = {
   openSettings: () => Linking.openSettings(),
   openUrl: url => Linking.openURL(url),
+  copyText: text => Clipboard.setString(text),
+  /** Also resolves if the user dismisses the share sheet. */
+  shareText: text => Share.share({ message: text }),
 };

@@ -125,7 +125,12 @@ export function createFakePlatform(overrides = {}) {
       openFile: jest.fn(async () => {}),
       shareFile: jest.fn(async () => {}),
     },
-    system: { openSettings: jest.fn(async () => {}), openUrl: jest.fn(async () => {}) },
+    system: {
+      openSettings: jest.fn(async () => {}),
+      openUrl: jest.fn(async () => {}),
+      copyText: jest.fn(),
+      shareText: jest.fn(async () => {}),
+    },
     crashReporter: { captureError: jest.fn() },
     MapPicker,
     DateTimePicker,
