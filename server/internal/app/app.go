@@ -19,6 +19,7 @@ import (
 	"ulofix/server/internal/payment"
 	"ulofix/server/internal/push"
 	"ulofix/server/internal/realtime"
+	"ulofix/server/internal/socketapi"
 	"ulofix/server/internal/task"
 	"ulofix/server/internal/worker"
 )
@@ -36,6 +37,7 @@ type Dependencies struct {
 type App struct {
 	Services *httpapi.Handler
 	HTTP     *fiber.App
+	Sockets  *socketapi.Server
 	Worker   *worker.Worker
 	Redis    *redis.Client
 
@@ -59,6 +61,7 @@ func New(db *database.DB, settings config.Config, dependencies Dependencies) (*A
 	application := &App{
 		Services:   services,
 		HTTP:       httpServer,
+		Sockets:    socketapi.NewServer(httpServer, db, services.Auth, services.Chat),
 		Worker:     &worker.Worker{Redis: redisClient, QueueName: settings.RedisNamespace, Tasks: listTasks(services)},
 		Redis:      redisClient,
 		dispatcher: worker.NewDispatcher(redisClient, settings.RedisNamespace),
@@ -68,7 +71,7 @@ func New(db *database.DB, settings config.Config, dependencies Dependencies) (*A
 	return application, nil
 }
 
-// ServeAPI answers requests on listener until ctx ends, then finishes those in progress.
+// ServeAPI serves requests and sockets on listener until ctx ends, then finishes the requests in progress.
 func (a *App) ServeAPI(ctx context.Context, listener net.Listener) error {
 	stopPublishing := a.startPublishing()
 	defer stopPublishing()
@@ -76,7 +79,12 @@ func (a *App) ServeAPI(ctx context.Context, listener net.Listener) error {
 	group, ctx := errgroup.WithContext(ctx)
 	group.Go(func() error { return a.HTTP.Listener(listener, fiber.ListenConfig{DisableStartupMessage: true}) })
 	group.Go(func() error {
+		a.broker.RunSubscriber(ctx, a.Sockets.DeliverEvents)
+		return nil
+	})
+	group.Go(func() error {
 		<-ctx.Done()
+		a.Sockets.Close()
 		err := a.HTTP.ShutdownWithTimeout(shutdownTimeout)
 		// Shutdown closes only a listener that is already being served.
 		_ = listener.Close()

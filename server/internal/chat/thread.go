@@ -4,6 +4,7 @@ import (
 	"fmt"
 
 	"github.com/google/uuid"
+	"github.com/samber/lo"
 	"gorm.io/gorm"
 
 	"ulofix/server/internal/apperror"
@@ -16,6 +17,11 @@ var ErrThreadNotFound = apperror.NewNotFound("thread_not_found", "This chat is n
 type thread struct {
 	ID                 uuid.UUID
 	LastSequenceNumber int64
+}
+
+type threadMember struct {
+	ThreadID uuid.UUID
+	UserID   uuid.UUID
 }
 
 // The buyer of an order that a job funds is that job's artisan.
@@ -43,13 +49,15 @@ func AuthorizeMember(session *database.Session, userID, threadID uuid.UUID) erro
 	return err
 }
 
-// ListMemberIDs returns the current members of threadID.
-func ListMemberIDs(session *database.Session, threadID uuid.UUID) ([]uuid.UUID, error) {
-	var memberIDs []uuid.UUID
-	if err := session.Raw("SELECT DISTINCT user_id FROM thread_members WHERE thread_id = ?", threadID).Scan(&memberIDs).Error; err != nil {
-		return nil, fmt.Errorf("list members of thread %s: %w", threadID, err)
+// GroupMemberIDs returns the current members of each of threadIDs.
+func GroupMemberIDs(session *database.Session, threadIDs database.UUIDArray) (map[uuid.UUID][]uuid.UUID, error) {
+	var members []threadMember
+	if len(threadIDs) > 0 {
+		if err := session.Where("thread_id = ANY(?)", threadIDs).Find(&members).Error; err != nil {
+			return nil, fmt.Errorf("list members of %d threads: %w", len(threadIDs), err)
+		}
 	}
-	return memberIDs, nil
+	return lo.GroupByMap(members, func(member threadMember) (uuid.UUID, uuid.UUID) { return member.ThreadID, member.UserID }), nil
 }
 
 // scopeToThread limits a query on threads to threadID, and to nothing unless userID is a member.

@@ -46,48 +46,55 @@ func (b *Broker) RunPublisher(ctx context.Context) {
 	for {
 		select {
 		case event := <-b.queue:
-			b.publishBatch(append([]Event{event}, b.drainQueue()...))
+			b.publishBatch(append([]Event{event}, drainChannel(b.queue)...))
 		case <-syncRetries:
 			if b.hasLostEvents.Swap(false) {
 				b.publishBatch([]Event{{Name: SyncRequiredEvent}})
 			}
 		case <-ctx.Done():
-			b.publishBatch(b.drainQueue())
+			b.publishBatch(drainChannel(b.queue))
 			return
 		}
 	}
 }
 
-// RunSubscriber calls deliverEvent for each event of any process, in order, until ctx ends.
-func (b *Broker) RunSubscriber(ctx context.Context, deliverEvent func(context.Context, Event)) {
+// RunSubscriber passes the events of every process to deliverEvents until ctx ends.
+// Events that arrive during one call form the next batch, so delivery keeps up under load.
+func (b *Broker) RunSubscriber(ctx context.Context, deliverEvents func(context.Context, []Event)) {
 	subscription := b.redis.Subscribe(ctx, b.channelName)
 	context.AfterFunc(ctx, func() { _ = subscription.Close() })
 
-	for received := range subscription.ChannelWithSubscriptions() {
-		// Redis confirms the subscription after each reconnection, and keeps no event for that gap.
-		events := []Event{{Name: SyncRequiredEvent}}
-		if message, ok := received.(*redis.Message); ok {
-			if err := json.Unmarshal([]byte(message.Payload), &events); err != nil {
-				slog.ErrorContext(ctx, "event batch not decoded", "channel", b.channelName, "error", err)
-				continue
-			}
+	replies := subscription.ChannelWithSubscriptions()
+	for reply := range replies {
+		var events []Event
+		for _, pendingReply := range append([]any{reply}, drainChannel(replies)...) {
+			events = append(events, decodeReply(pendingReply)...)
 		}
-		for _, event := range events {
-			deliverEvent(ctx, event)
-		}
+		deliverEvents(ctx, events)
 	}
 }
 
-func (b *Broker) drainQueue() []Event {
+// decodeReply returns SyncRequiredEvent for anything but a batch of events. Redis confirms the
+// subscription after each reconnection, and has kept no event from the gap before it.
+func decodeReply(reply any) []Event {
 	var events []Event
-	for range len(b.queue) {
+	if message, ok := reply.(*redis.Message); ok && json.Unmarshal([]byte(message.Payload), &events) == nil {
+		return events
+	}
+	return []Event{{Name: SyncRequiredEvent}}
+}
+
+// drainChannel returns the values that are waiting in channel, without blocking.
+func drainChannel[Value any](channel <-chan Value) []Value {
+	var values []Value
+	for range len(channel) {
 		select {
-		case event := <-b.queue:
-			events = append(events, event)
+		case value := <-channel:
+			values = append(values, value)
 		default:
 		}
 	}
-	return events
+	return values
 }
 
 func (b *Broker) publishBatch(events []Event) {
