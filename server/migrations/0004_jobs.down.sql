@@ -1,1 +1,1 @@
-DROP TABLE advances, job_events, quotes, jobs;
+DROP TABLE advances, job_events, quotes, job_invitations, jobs;

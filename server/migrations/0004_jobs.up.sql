@@ -19,6 +19,8 @@ CREATE TABLE jobs (
         'in_progress', 'awaiting_confirmation', 'completed', 'rated', 'rejected', 'cancelled')),
     -- The number of sent quotes.
     quote_count integer NOT NULL DEFAULT 0 CHECK (quote_count BETWEEN 0 AND 10),
+    -- Set from when the job opens until the nearest artisans have been notified.
+    is_matching_due boolean NOT NULL DEFAULT false,
     -- These three are set together, when a quote is funded.
     accepted_quote_id uuid,
     artisan_id uuid REFERENCES users,
@@ -28,6 +30,20 @@ CREATE TABLE jobs (
 CREATE INDEX jobs_open_index ON jobs (created_at DESC, id DESC, lat, lng) WHERE status IN ('open', 'quoted');
 CREATE INDEX ON jobs (occupant_id, created_at, id) WHERE occupant_id IS NOT NULL;
 CREATE INDEX ON jobs (property_id, created_at, id) WHERE property_id IS NOT NULL;
+CREATE INDEX jobs_active_property_index ON jobs (property_id, created_at, id) WHERE property_id IS NOT NULL
+    AND status IN ('awaiting_owner_approval', 'open', 'quoted', 'accepted', 'in_progress', 'awaiting_confirmation');
+CREATE INDEX ON jobs (unit_id, created_at, id) WHERE unit_id IS NOT NULL;
+CREATE INDEX ON jobs (requester_id);
+CREATE INDEX ON jobs (artisan_id) WHERE status IN ('accepted', 'in_progress', 'awaiting_confirmation');
+CREATE INDEX ON jobs (id) WHERE is_matching_due;
+
+-- An invited artisan is matched to the job at any distance.
+CREATE TABLE job_invitations (
+    job_id uuid NOT NULL REFERENCES jobs,
+    artisan_id uuid NOT NULL REFERENCES users,
+    PRIMARY KEY (job_id, artisan_id)
+);
+CREATE INDEX ON job_invitations (artisan_id);
 
 CREATE TABLE quotes (
     id uuid PRIMARY KEY,
@@ -42,11 +58,14 @@ CREATE TABLE quotes (
     approved_by uuid REFERENCES users,
     rejection_reason text,
     supplier_quote_id uuid,
-    pay_supplier boolean NOT NULL DEFAULT false,
+    supplier_id uuid REFERENCES users,
+    pay_supplier boolean NOT NULL DEFAULT false CHECK (supplier_quote_id IS NOT NULL OR NOT pay_supplier),
     created_at timestamptz NOT NULL
 );
-CREATE INDEX ON quotes (job_id);
-CREATE INDEX ON quotes (artisan_id, created_at, id);
+CREATE INDEX ON quotes (job_id, artisan_id, created_at);
+CREATE INDEX ON quotes (artisan_id, created_at, job_id);
+CREATE INDEX ON quotes (valid_until) WHERE status = 'sent';
+CREATE UNIQUE INDEX quotes_one_accepted_key ON quotes (job_id) WHERE status = 'accepted';
 CREATE UNIQUE INDEX quotes_one_sent_key ON quotes (job_id, artisan_id) WHERE status = 'sent';
 ALTER TABLE jobs ADD FOREIGN KEY (accepted_quote_id) REFERENCES quotes;
 
