@@ -1,10 +1,20 @@
+-- Sorts "Flat 2" before "Flat 10".
+CREATE COLLATION natural_order (provider = icu, locale = 'en-u-kn');
+
 CREATE TABLE orgs (
     id uuid PRIMARY KEY,
+    -- Empty until the owner chooses one. Read it through named_orgs.
     name text NOT NULL,
     owner_user_id uuid NOT NULL UNIQUE REFERENCES users,
     archived_at timestamptz,
     created_at timestamptz NOT NULL
 );
+
+-- An unnamed org goes by its owner's name, of which no table keeps a copy.
+CREATE VIEW named_orgs AS
+    SELECT id, owner_user_id,
+        coalesce(nullif(name, ''), (SELECT nullif(name, '') FROM users WHERE id = owner_user_id), 'Property manager') AS name
+    FROM orgs;
 
 CREATE TABLE org_members (
     org_id uuid NOT NULL REFERENCES orgs,
@@ -22,6 +32,7 @@ CREATE TABLE properties (
     manager_org_id uuid REFERENCES orgs,
     name text,
     address text NOT NULL,
+    name_or_address text COLLATE natural_order GENERATED ALWAYS AS (coalesce(name, address)) STORED,
     area_name text NOT NULL,
     lat float8 NOT NULL,
     lng float8 NOT NULL,
@@ -68,6 +79,41 @@ CREATE TABLE units (
     created_at timestamptz NOT NULL
 );
 CREATE UNIQUE INDEX units_label_key ON units (property_id, lower(label));
+CREATE INDEX ON units (property_id, label COLLATE natural_order, id) WHERE archived_at IS NULL;
+
+-- The rent schedule is defined by the functions in this file only, because lists filter and sort by it.
+CREATE FUNCTION get_months_per_period(rent_cycle text) RETURNS integer
+LANGUAGE sql IMMUTABLE PARALLEL SAFE
+RETURN CASE rent_cycle WHEN 'yearly' THEN 12 ELSE 1 END;
+
+-- Adding months clamps to the month's end: 31 January is followed by 28 February and 31 March.
+CREATE FUNCTION add_rent_periods(start_date date, rent_cycle text, period_count integer) RETURNS date
+LANGUAGE sql IMMUTABLE PARALLEL SAFE
+RETURN (start_date + make_interval(months => period_count * get_months_per_period(rent_cycle)))::date;
+
+-- Counts the due dates up to as_of. The last day of a lease starts no new period, so a lease from
+-- 1 March to 1 March owes one year. Calls are schema-qualified because a restore empties search_path.
+CREATE FUNCTION count_rent_periods(start_date date, end_date date, rent_cycle text, as_of date) RETURNS integer
+LANGUAGE plpgsql IMMUTABLE PARALLEL SAFE COST 10 AS $$
+DECLARE
+    last_date date := least(as_of, greatest(start_date, end_date - 1));
+    month_count integer := 12 * (date_part('year', last_date) - date_part('year', start_date))
+        + date_part('month', last_date) - date_part('month', start_date);
+    period_index integer := greatest(month_count, 0) / public.get_months_per_period(rent_cycle);
+BEGIN
+    RETURN period_index + (public.add_rent_periods(start_date, rent_cycle, period_index) <= last_date)::integer;
+END
+$$;
+
+-- Returns NULL when the lease has no period of that zero-based index.
+CREATE FUNCTION find_rent_due_date(start_date date, end_date date, rent_cycle text, period_index bigint) RETURNS date
+LANGUAGE sql IMMUTABLE PARALLEL SAFE
+RETURN CASE WHEN period_index < count_rent_periods(start_date, end_date, rent_cycle, end_date)
+    THEN add_rent_periods(start_date, rent_cycle, period_index::integer) END;
+
+CREATE FUNCTION find_next_rent_due_date(start_date date, end_date date, rent_cycle text, after_date date) RETURNS date
+LANGUAGE sql IMMUTABLE PARALLEL SAFE
+RETURN find_rent_due_date(start_date, end_date, rent_cycle, count_rent_periods(start_date, end_date, rent_cycle, after_date));
 
 CREATE TABLE leases (
     id uuid PRIMARY KEY,
@@ -80,13 +126,48 @@ CREATE TABLE leases (
     start_date date NOT NULL,
     end_date date NOT NULL CHECK (end_date >= start_date),
     status text NOT NULL CHECK (status IN ('invited', 'active', 'ended')),
+    is_cancelled boolean NOT NULL DEFAULT false CHECK (status = 'ended' OR NOT is_cancelled),
+    -- Whether a later lease that is not cancelled exists on the unit.
+    has_successor boolean NOT NULL DEFAULT false,
+    -- The sum of the rent payments that are not voided.
+    paid_kobo bigint NOT NULL DEFAULT 0 CHECK (paid_kobo >= 0),
+    -- The first due date that paid_kobo does not cover. From that day the lease is in arrears.
+    unpaid_from date GENERATED ALWAYS AS (
+        CASE WHEN NOT is_cancelled THEN find_rent_due_date(start_date, end_date, rent_cycle, paid_kobo / rent_kobo) END) STORED,
+    rent_reminded_through date NOT NULL,
+    rent_reminder_date date GENERATED ALWAYS AS (
+        find_next_rent_due_date(start_date, end_date, rent_cycle, rent_reminded_through)) STORED,
+    is_expiry_reminded boolean NOT NULL DEFAULT false,
     created_at timestamptz NOT NULL,
+    CHECK (status <> 'active' OR tenant_user_id IS NOT NULL),
     CONSTRAINT leases_no_overlap EXCLUDE USING gist
         (unit_id WITH =, daterange(start_date, end_date, '[]') WITH &&) WHERE (status <> 'ended')
 );
 CREATE INDEX ON leases (unit_id, start_date);
-CREATE INDEX ON leases (property_id);
+CREATE INDEX ON leases (property_id, unpaid_from);
+CREATE INDEX ON leases (property_id, end_date) WHERE status <> 'ended';
 CREATE INDEX ON leases (tenant_user_id);
+CREATE INDEX ON leases (invite_email);
+CREATE INDEX ON leases (end_date) WHERE status <> 'ended';
+CREATE INDEX ON leases (end_date) WHERE status <> 'ended' AND NOT has_successor AND NOT is_expiry_reminded;
+CREATE INDEX ON leases (rent_reminder_date) WHERE rent_reminder_date IS NOT NULL;
+
+CREATE FUNCTION calculate_rent_due(lease leases, as_of date) RETURNS bigint
+LANGUAGE sql IMMUTABLE PARALLEL SAFE
+RETURN CASE WHEN lease.is_cancelled THEN 0
+    ELSE lease.rent_kobo * count_rent_periods(lease.start_date, lease.end_date, lease.rent_cycle, as_of) END;
+
+CREATE FUNCTION calculate_arrears(lease leases, today date) RETURNS bigint
+LANGUAGE sql IMMUTABLE PARALLEL SAFE
+RETURN CASE WHEN lease.unpaid_from <= today THEN calculate_rent_due(lease, today) - lease.paid_kobo ELSE 0 END;
+
+CREATE FUNCTION is_lease_current(lease leases, today date) RETURNS boolean
+LANGUAGE sql IMMUTABLE PARALLEL SAFE
+RETURN lease.status <> 'ended' AND today BETWEEN lease.start_date AND lease.end_date;
+
+CREATE FUNCTION is_lease_expiring(lease leases, today date) RETURNS boolean
+LANGUAGE sql IMMUTABLE PARALLEL SAFE
+RETURN lease.status <> 'ended' AND NOT lease.has_successor AND lease.end_date BETWEEN today AND today + 60;
 
 CREATE TABLE rent_payments (
     id uuid PRIMARY KEY,
@@ -100,3 +181,23 @@ CREATE TABLE rent_payments (
     created_at timestamptz NOT NULL
 );
 CREATE INDEX ON rent_payments (lease_id, paid_on);
+
+CREATE TABLE invitations (
+    id uuid PRIMARY KEY,
+    kind text NOT NULL CHECK (kind IN ('tenant', 'team_member', 'manager', 'owner')),
+    status text NOT NULL CHECK (status IN ('pending', 'accepted', 'declined', 'revoked')),
+    -- A declined invitation stays open, so that its sender sees the answer and can resend or revoke it.
+    is_open boolean GENERATED ALWAYS AS (status IN ('pending', 'declined')) STORED,
+    email text NOT NULL,
+    inviter_id uuid NOT NULL REFERENCES users,
+    -- Exactly one for a tenant or an owner.
+    property_ids uuid[] NOT NULL,
+    lease_id uuid REFERENCES leases CHECK ((lease_id IS NOT NULL) = (kind = 'tenant')),
+    org_id uuid REFERENCES orgs CHECK ((org_id IS NOT NULL) = (kind = 'team_member')),
+    role text CHECK (role IN ('manager', 'member')),
+    created_at timestamptz NOT NULL
+);
+CREATE INDEX ON invitations (email, created_at, id);
+CREATE INDEX ON invitations (inviter_id, kind, created_at);
+CREATE UNIQUE INDEX ON invitations (lease_id) WHERE is_open;
+CREATE INDEX ON invitations USING gin (property_ids) WHERE is_open AND lease_id IS NULL;

@@ -1,4 +1,5 @@
-// Package invitation invites tenants, team members, managers and owners by email.
+// Package invitation stores and delivers invitations to tenants, team members, managers and owners.
+// Package enrolment applies them.
 package invitation
 
 import (

@@ -1,4 +1,4 @@
-// Package team holds orgs and their members.
+// Package team holds orgs, their members and hired managers: everything that grants access to a property.
 package team
 
 import (

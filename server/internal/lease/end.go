@@ -1,0 +1,104 @@
+package lease
+
+import (
+	"context"
+
+	"github.com/google/uuid"
+
+	"ulofix/server/api"
+	"ulofix/server/internal/apperror"
+	"ulofix/server/internal/calendar"
+	"ulofix/server/internal/database"
+	"ulofix/server/internal/property"
+	"ulofix/server/internal/user"
+)
+
+var errEndTooLate = apperror.NewInvalidField("end_after_term", "end_date", "Choose a day within the lease. To extend it, renew it.")
+
+// EndLease makes request.EndDate the last day of leaseID, and cancels the tenant's renewals that have
+// not begun. Rent that fell due earlier stays owed in full. A lease that has not begun is cancelled
+// by a date before its start.
+func (s *Service) EndLease(ctx context.Context, userID, leaseID uuid.UUID, request api.EndLeaseRequest) (api.Lease, error) {
+	return s.runAction(ctx, userID, leaseID, api.LeaseActionEnd, func(tx *database.Session, row *leaseRow) (uuid.UUID, error) {
+		if request.EndDate.After(row.EndDate) {
+			return uuid.Nil, errEndTooLate
+		}
+		if hasBegun := !row.StartDate.After(tx.GetToday()); hasBegun && request.EndDate.Before(row.StartDate) {
+			return uuid.Nil, errEndBeforeStart
+		}
+		var renewals []*leaseRow
+		err := selectRows(tx, userID).Where(isOpenSQL, tx.GetToday()).
+			Where("unit_id = ? AND start_date > ? AND invite_email = nullif(?, '')", row.UnitID, row.EndDate, row.InviteEmail).
+			Find(&renewals).Error
+		if err != nil {
+			return uuid.Nil, err
+		}
+		return leaseID, endLeases(tx, append(renewals, row), request.EndDate)
+	})
+}
+
+func endLeases(tx *database.Session, rows []*leaseRow, lastDay calendar.Date) error {
+	for _, row := range rows {
+		title := "Your lease was cancelled"
+		if lastDay.Before(row.StartDate) {
+			row.markCancelled()
+		} else {
+			title = "Your lease's last day is " + lastDay.FormatLong()
+			row.shortenTerm(lastDay, tx.GetToday())
+		}
+		if err := saveLease(tx, &row.Lease); err != nil {
+			return err
+		}
+		if err := row.notifyTenant(tx, title, row.formatUnit()); err != nil {
+			return err
+		}
+	}
+	return nil
+}
+
+func (l *Lease) markCancelled() { l.Status, l.IsCancelled = api.LeaseStatusEnded, true }
+
+// shortenTerm ends the lease at once when lastDay is today, so that the next tenant's can start today.
+func (l *Lease) shortenTerm(lastDay, today calendar.Date) {
+	l.EndDate = lastDay
+	if !lastDay.After(today) {
+		l.Status = api.LeaseStatusEnded
+	}
+}
+
+// CancelInvitedLease revokes the invitation to leaseID. The lease then owes nothing and frees its unit.
+func CancelInvitedLease(tx *database.Session, userID, leaseID uuid.UUID) error {
+	row, err := lockAuthorizedLease(tx, userID, leaseID, api.LeaseActionRevokeInvitation)
+	if err != nil {
+		return err
+	}
+	row.markCancelled()
+	return saveLease(tx, &row.Lease)
+}
+
+// An erased tenant's lease continues like that of a tenant who never joined.
+const eraseTenantSQL = `
+	UPDATE leases SET invite_email = '', tenant_user_id = NULL, status = CASE status WHEN 'active' THEN 'invited' ELSE status END
+	WHERE tenant_user_id = ? OR invite_email = ?`
+
+// EraseUser takes account off its leases, and ends the leases on the properties that its erasure archives.
+func EraseUser(tx *database.Session, account *user.User) error {
+	orphanedIDs, err := property.LockOrphanedProperties(tx, account.ID)
+	if err != nil {
+		return err
+	}
+	err = tx.Exec(`SELECT FROM properties WHERE id IN (SELECT property_id FROM leases WHERE invite_email = ?)
+		ORDER BY id FOR NO KEY UPDATE`, account.Email).Error
+	if err != nil {
+		return err
+	}
+	if err := tx.Exec(eraseTenantSQL, account.ID, account.Email).Error; err != nil {
+		return err
+	}
+	var rows []*leaseRow
+	err = selectRows(tx, account.ID).Where("leases.property_id = ANY(?)", orphanedIDs).Where(isOpenSQL, tx.GetToday()).Find(&rows).Error
+	if err != nil {
+		return err
+	}
+	return endLeases(tx, rows, tx.GetToday())
+}

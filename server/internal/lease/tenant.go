@@ -1,0 +1,78 @@
+package lease
+
+import (
+	"github.com/google/uuid"
+
+	"ulofix/server/api"
+	"ulofix/server/internal/database"
+	"ulofix/server/internal/invitation"
+	"ulofix/server/internal/user"
+)
+
+func (l *Lease) needsInvitation() bool {
+	return l.Status == api.LeaseStatusInvited && l.InviteEmail != ""
+}
+
+func (l *Lease) buildInvitation(inviterID uuid.UUID) invitation.Invitation {
+	return invitation.Invitation{
+		Kind:        api.InvitationKindTenant,
+		Email:       l.InviteEmail,
+		InviterID:   inviterID,
+		PropertyIDs: database.UUIDArray{l.PropertyID},
+		LeaseID:     &l.ID,
+	}
+}
+
+func inviteTenant(tx *database.Session, inviterID uuid.UUID, lease *Lease) error {
+	if !lease.needsInvitation() {
+		return nil
+	}
+	if _, err := user.LockActiveUser(tx, inviterID); err != nil {
+		return err
+	}
+	_, err := invitation.SendInvitation(tx, lease.buildInvitation(inviterID))
+	return err
+}
+
+// ActivateLease makes userID the tenant of leaseID, whose property must be locked.
+func ActivateLease(tx *database.Session, userID, leaseID uuid.UUID) error {
+	lease, err := database.GetRow[Lease](tx.Where("id = ?", leaseID), ErrNotFound)
+	if err != nil {
+		return err
+	}
+	if lease.hasEnded(tx.GetToday()) {
+		return errEnded
+	}
+	lease.TenantUserID, lease.Status = &userID, api.LeaseStatusActive
+	return saveLease(tx, lease)
+}
+
+// coversJobSQL selects the leases on a job's unit that were in force on the day when it was raised.
+const coversJobSQL = `SELECT FROM leases WHERE leases.unit_id = jobs.unit_id AND NOT is_cancelled
+	AND CAST(jobs.created_at AT TIME ZONE 'Africa/Lagos' AS date) BETWEEN start_date AND end_date`
+
+// A day that two tenants' leases share, as at a handover, gives the job to neither.
+const linkJobsSQL = `
+	UPDATE jobs SET occupant_id = @tenant_id
+	WHERE property_id = @property_id AND unit_id = @unit_id AND occupant_id IS NULL
+		AND EXISTS (` + coversJobSQL + ` AND tenant_user_id = @tenant_id)
+		AND NOT EXISTS (` + coversJobSQL + ` AND tenant_user_id IS DISTINCT FROM @tenant_id)`
+
+// A tenant keeps the jobs that they raised, because they may have paid for them.
+const unlinkJobsSQL = `
+	UPDATE jobs SET occupant_id = NULL
+	WHERE occupant_id = @tenant_id AND unit_id = @unit_id AND requester_id <> @tenant_id
+		AND NOT EXISTS (` + coversJobSQL + ` AND tenant_user_id = @tenant_id)`
+
+// syncJobOccupants shows the tenant of lease the jobs raised during their leases on its unit and no
+// others, after a late acceptance or a change of dates.
+func syncJobOccupants(tx *database.Session, lease *Lease) error {
+	if lease.TenantUserID == nil {
+		return nil
+	}
+	parameters := map[string]any{"tenant_id": *lease.TenantUserID, "property_id": lease.PropertyID, "unit_id": lease.UnitID}
+	if err := tx.Exec(unlinkJobsSQL, parameters).Error; err != nil {
+		return err
+	}
+	return tx.Exec(linkJobsSQL, parameters).Error
+}
