@@ -1,1 +1,9 @@
-export const stackRoutes = [];
+import { CheckoutScreen } from './CheckoutScreen';
+import { RateScreen } from './RateScreen';
+import { ReceiptScreen } from './ReceiptScreen';
+
+export const stackRoutes = [
+  { name: 'Checkout', component: CheckoutScreen, title: 'Payment', path: 'checkouts/:escrowId' },
+  { name: 'Receipt', component: ReceiptScreen, title: 'Receipt', path: 'receipts/:escrowId' },
+  { name: 'Rate', component: RateScreen, title: 'Leave a rating' },
+];

@@ -1,0 +1,47 @@
+import { useQueryClient } from '@tanstack/react-query';
+import { useEffect } from 'react';
+
+import { ESCROW_RESOURCES, useEscrow } from '../../api/escrows';
+import { invalidateResources } from '../../api/queries';
+import { QueryScreen } from '../../components';
+import { BankTransferCard } from './BankTransferCard';
+import { CheckoutActions } from './CheckoutActions';
+import { CHECKOUT_STAGES, getCheckoutStage, getPollInterval } from './checkoutStages';
+import { CheckoutSummary } from './CheckoutSummary';
+import { EscrowCard } from './EscrowCard';
+import { ResultHeader } from './ResultHeader';
+
+export function CheckoutScreen({ route }) {
+  const { escrowId } = route.params;
+  const queryClient = useQueryClient();
+  const query = useEscrow(escrowId, { refetchInterval: getPollInterval });
+  const hasEnded = Boolean(query.data) && query.data.checkout?.status !== 'open';
+
+  // The gateway ends a checkout, so no mutation refreshes the screens that show it.
+  useEffect(() => {
+    if (hasEnded) {
+      invalidateResources(queryClient, ESCROW_RESOURCES, ['escrows', 'detail', escrowId]);
+    }
+  }, [hasEnded, escrowId, queryClient]);
+
+  return (
+    <QueryScreen query={query} renderFooter={escrow => <CheckoutActions escrow={escrow} />}>
+      {escrow => <CheckoutContent escrow={escrow} />}
+    </QueryScreen>
+  );
+}
+
+function CheckoutContent({ escrow }) {
+  const { checkout } = escrow;
+  const stage = getCheckoutStage(escrow);
+  const isTransferAwaited =
+    stage === 'bankTransfer' || (stage === 'wrongAmount' && Boolean(checkout.bank_transfer));
+  return (
+    <>
+      {stage !== 'bankTransfer' && <ResultHeader {...CHECKOUT_STAGES[stage]} />}
+      {isTransferAwaited && <BankTransferCard checkout={checkout} />}
+      {stage === 'paid' && <EscrowCard escrow={escrow} />}
+      {checkout && <CheckoutSummary escrow={escrow} />}
+    </>
+  );
+}

@@ -1,0 +1,28 @@
+import { AppText, Card, DetailRow, Divider } from '../../components';
+import { formatDeadline } from './checkoutStages';
+import { PAYEE_LABELS } from './escrowCopy';
+
+export function CheckoutSummary({ escrow }) {
+  const { checkout } = escrow;
+  // A quote's checkout exceeds its escrow by the share of a supplier who is paid from escrow.
+  const supplierKobo = checkout.purpose === 'quote' ? checkout.amount_kobo - escrow.amount_kobo : 0;
+  return (
+    <Card gap="sm">
+      <AppText variant="bodyStrong">{escrow.title}</AppText>
+      <DetailRow label={PAYEE_LABELS[escrow.ref_type]} value={escrow.payee.name} />
+      {supplierKobo > 0 && (
+        <>
+          <DetailRow label="For the artisan" amountKobo={escrow.amount_kobo} />
+          <DetailRow label="For the supplier" amountKobo={supplierKobo} />
+        </>
+      )}
+      {checkout.status === 'open' && <DetailRow label="Pay by" value={formatDeadline(checkout)} />}
+      <Divider />
+      <DetailRow
+        label={checkout.purpose === 'change_order' ? 'Extra work' : 'Total'}
+        amountKobo={checkout.amount_kobo}
+        isTotal
+      />
+    </Card>
+  );
+}
