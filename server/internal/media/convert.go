@@ -7,6 +7,7 @@ import (
 	"image"
 	"image/draw"
 	"image/jpeg"
+	"runtime"
 
 	"github.com/disintegration/imaging"
 	"golang.org/x/sync/semaphore"
@@ -22,6 +23,8 @@ const (
 	thumbnailQuality    = 60
 	// maxThumbnailBytes keeps a page of 20 jobs with their thumbnails under 250 KB.
 	maxThumbnailBytes = 10_000
+	// largeDecodeBytes is above the cost of any photo that the app has resized.
+	largeDecodeBytes = 32 << 20
 )
 
 // decodeMemory is shared by every conversion in the process.
@@ -47,7 +50,7 @@ func convertImage(ctx context.Context, content []byte) (map[api.MediaVariant][]b
 	if err := decodeMemory.Acquire(ctx, header.decodeBytes); err != nil {
 		return nil, apperror.NewUnavailable("media_busy", "We are busy saving other photos. Please try again shortly.", err)
 	}
-	defer decodeMemory.Release(header.decodeBytes)
+	defer releaseDecodeMemory(header.decodeBytes)
 
 	fullImage, err := decodeFullImage(content, header.orientation)
 	if err != nil {
@@ -59,6 +62,15 @@ func convertImage(ctx context.Context, content []byte) (map[api.MediaVariant][]b
 	}
 	thumbnail, err := encodeThumbnail(fullImage)
 	return map[api.MediaVariant][]byte{api.MediaVariantFull: full, api.MediaVariantThumbnail: thumbnail}, err
+}
+
+// releaseDecodeMemory frees a large image before the next is decoded.
+// The collector would otherwise let the heap grow to twice maxDecodeBytes.
+func releaseDecodeMemory(decodeBytes int64) {
+	if decodeBytes > largeDecodeBytes {
+		runtime.GC()
+	}
+	decodeMemory.Release(decodeBytes)
 }
 
 // decodeFullImage rotates after resizing. imaging.AutoOrientation rotates first,
