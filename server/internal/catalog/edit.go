@@ -84,31 +84,22 @@ func (s *Service) UpdateItem(ctx context.Context, supplierID, itemID uuid.UUID, 
 		if err := attachPhoto(tx, supplierID, input.PhotoID); err != nil {
 			return api.CatalogItem{}, err
 		}
-		if err := tx.Model(item).Updates(listChangedColumns(input)).Error; err != nil {
+		item.applyChanges(input)
+		if err := tx.Select("name", "unit", "price_kobo", "stock", "photo_id").Updates(item).Error; err != nil {
 			return api.CatalogItem{}, convertWriteError(err, itemID)
 		}
 		return item.ToAPI(s.Signer), nil
 	})
 }
 
-func listChangedColumns(input api.UpdateCatalogItemRequest) map[string]any {
-	columns := map[string]any{}
-	if input.Name != nil {
-		columns["name"] = strings.TrimSpace(*input.Name)
-	}
-	if input.Unit != nil {
-		columns["unit"] = strings.TrimSpace(*input.Unit)
-	}
-	if input.PriceKobo != nil {
-		columns["price_kobo"] = *input.PriceKobo
-	}
-	if input.Stock != nil {
-		columns["stock"] = *input.Stock
-	}
+func (i *Item) applyChanges(input api.UpdateCatalogItemRequest) {
+	i.Name = strings.TrimSpace(lo.FromPtrOr(input.Name, i.Name))
+	i.Unit = strings.TrimSpace(lo.FromPtrOr(input.Unit, i.Unit))
+	i.PriceKobo = lo.FromPtrOr(input.PriceKobo, i.PriceKobo)
+	i.Stock = lo.FromPtrOr(input.Stock, i.Stock)
 	if input.PhotoID != nil || lo.FromPtr(input.RemovePhoto) {
-		columns["photo_id"] = input.PhotoID
+		i.PhotoID = input.PhotoID
 	}
-	return columns
 }
 
 // DeleteItem removes an item from the catalogue of supplierID. Deleting it again changes nothing.
