@@ -57,18 +57,18 @@ func (e *engagement) GetEscrow() *escrow.Escrow { return e.escrow }
 func (e *engagement) GetPropertyID() *uuid.UUID { return e.order.PropertyID }
 
 func (e *engagement) GetPermissions(session *database.Session, userID uuid.UUID) (escrow.Permissions, error) {
-	role, err := e.order.getRole(session, userID, e.escrow.IsPaidByApprover)
+	access, err := e.order.getAccess(session, userID, e.escrow.IsPaidByApprover)
 	if errors.Is(err, errOrderNotFound) {
 		return escrow.Permissions{}, escrow.ErrNotFound
 	}
 	if err != nil {
 		return escrow.Permissions{}, err
 	}
-	actions, err := e.order.listAllowedActions(session, role)
+	actions, err := e.order.listAllowedActions(session, access)
 	return escrow.Permissions{
-		Side:            role.getSide(),
+		Side:            access.getSide(),
 		CanRaiseDispute: slices.Contains(actions, api.OrderActionRaiseDispute),
-		CanRespond:      slices.Contains(partyRoles, role) && e.order.Status == api.OrderStatusDisputed,
+		CanRespond:      access.canDispute() && e.order.Status == api.OrderStatusDisputed,
 		CanRate:         slices.Contains(actions, api.OrderActionRate),
 		CanViewReceipt:  slices.Contains(actions, api.OrderActionViewReceipt),
 	}, err

@@ -13,7 +13,7 @@ var (
 	errNotQuoteAuthor = apperror.NewForbidden("not_quote_author", "Only the supplier can withdraw this quote.")
 	errOwnRequest     = apperror.NewForbidden("own_request", "You cannot supply materials for your own request or job.")
 	errJobNotAwarded  = apperror.NewForbidden("job_not_awarded", "You can order to this job's address only while the job is yours.")
-	errActionDenied   = apperror.NewForbidden("order_action_denied", "You cannot do that on this order.")
+	errActionDenied   = apperror.NewForbidden("not_permitted", "You cannot do that on this order.")
 
 	errRequestClosed      = apperror.NewConflict("material_request_closed", "This request is no longer open.")
 	errJobClosed          = apperror.NewConflict("job_closed", "This job has ended, so it needs no materials.")
@@ -22,7 +22,8 @@ var (
 	errNothingInStock     = apperror.NewConflict("nothing_in_stock", "Nothing on this quote is in stock, so it cannot be accepted.")
 	errAlreadyQuoted      = apperror.NewConflict("already_quoted", "You have already quoted. Withdraw that quote to send a new one.")
 	errPaymentInProgress  = apperror.NewConflict("payment_in_progress", "A payment for these materials is in progress. Try again when it has ended.")
-	errOrderStatus        = apperror.NewConflict("invalid_order_status", "This order has moved on. Refresh it to see where it is now.")
+	errOrderStatus        = apperror.NewConflict("wrong_order_status", "That cannot be done at this stage of the order.")
+	errOrderDisputed      = apperror.NewConflict("escrow_disputed", "This order is on hold until the dispute is decided.")
 	errTooManyRequests    = apperror.NewConflict("too_many_material_requests", "You have 50 open requests. Cancel one that you no longer need.")
 	errTooManyQuotes      = apperror.NewConflict("quote_limit_reached", "This request already has 10 quotes.")
 	errTooManyRevisions   = apperror.NewConflict("too_many_revisions", "You can quote on one request up to 10 times.")

@@ -97,9 +97,9 @@ func lockOrderForAction(tx *database.Session, userID, orderID uuid.UUID, action 
 	if err != nil {
 		return nil, err
 	}
-	role, err := locked.order.getRole(tx, userID, locked.escrow.IsPaidByApprover)
+	access, err := locked.order.getAccess(tx, userID, locked.escrow.IsPaidByApprover)
 	if err != nil {
 		return nil, err
 	}
-	return locked, locked.order.authorizeAction(role, action)
+	return locked, locked.order.authorizeAction(access, action)
 }

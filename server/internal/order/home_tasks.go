@@ -16,11 +16,11 @@ const (
 	// ratingPromptDays is how long after settlement Home asks for a rating.
 	ratingPromptDays = 14
 
-	// The two conditions mirror roleConfirmer and roleClient in Order.getRole.
-	isApproverCondition  = "orders.property_id IN (SELECT property_id FROM property_access WHERE user_id = @user_id AND is_approver)"
-	isConfirmerCondition = "CASE WHEN is_paid_by_approver THEN " + isApproverCondition + " ELSE orders.buyer_id = @user_id END"
-	isClientCondition    = "(orders.buyer_id = @user_id OR " + isApproverCondition +
-		" OR EXISTS (SELECT FROM jobs WHERE jobs.id = orders.job_id AND requester_id = @user_id))"
+	// The two conditions mirror canConfirm and canDispute of orderAccess.
+	isApproverCondition = "orders.property_id IN (SELECT property_id FROM property_access WHERE user_id = @user_id AND is_approver)"
+	canConfirmCondition = "CASE WHEN is_paid_by_approver THEN " + isApproverCondition + " ELSE orders.buyer_id = @user_id END"
+	canDisputeCondition = "(orders.buyer_id = @user_id OR " + isApproverCondition +
+		" OR EXISTS (SELECT FROM jobs WHERE jobs.id = orders.job_id AND @user_id IN (requester_id, occupant_id)))"
 
 	// unansweredDisputesSQL selects the open disputes that @side did not raise and has not answered.
 	unansweredDisputesSQL = `
@@ -38,7 +38,7 @@ const (
 		FROM orders JOIN escrows ON escrows.id = orders.escrow_id
 		WHERE orders.supplier_id = @user_id AND orders.status = 'paid'`
 
-	clientTasksSQL = unansweredDisputesSQL + ` AND ` + isVisibleToClientCondition + ` AND ` + isClientCondition + `
+	clientTasksSQL = unansweredDisputesSQL + ` AND ` + isVisibleToClientCondition + ` AND ` + canDisputeCondition + `
 		UNION ALL
 		SELECT 2, 'finish_payment', title, escrows.id, NULL, escrows.amount_kobo
 		FROM checkouts JOIN escrows ON escrows.id = checkouts.escrow_id
@@ -47,7 +47,7 @@ const (
 		SELECT CASE orders.status WHEN 'delivered' THEN 3 ELSE 5 END,
 			CASE orders.status WHEN 'delivered' THEN 'confirm_receipt' ELSE 'rate_work' END, title, orders.id, NULL, amount_kobo
 		FROM orders JOIN escrows ON escrows.id = orders.escrow_id
-		WHERE ` + isVisibleToClientCondition + ` AND ` + isConfirmerCondition + `
+		WHERE ` + isVisibleToClientCondition + ` AND ` + canConfirmCondition + `
 			AND (orders.status = 'delivered' OR orders.status = 'received' AND settled_at > @rate_after
 				AND NOT EXISTS (SELECT FROM reviews WHERE reviews.escrow_id = escrows.id AND reviewer_side = 'client'))
 		UNION ALL

@@ -42,13 +42,13 @@ func DescribeOrder(session *database.Session, signer *media.Signer, userID, orde
 		return api.OrderDetail{}, err
 	}
 	order := row.Summary.Order
-	role, err := order.getRole(session, userID, row.IsPaidByApprover)
+	access, err := order.getAccess(session, userID, row.IsPaidByApprover)
 	if err != nil {
 		return api.OrderDetail{}, err
 	}
 
-	detail := row.toAPI(role, signer)
-	if detail.AllowedActions, err = order.listAllowedActions(session, role); err != nil {
+	detail := row.toAPI(access, signer)
+	if detail.AllowedActions, err = order.listAllowedActions(session, access); err != nil {
 		return api.OrderDetail{}, err
 	}
 	if slices.Contains(detail.AllowedActions, api.OrderActionChat) {
@@ -58,7 +58,7 @@ func DescribeOrder(session *database.Session, signer *media.Signer, userID, orde
 	return detail, err
 }
 
-func (r *orderDetailRow) toAPI(role orderRole, signer *media.Signer) api.OrderDetail {
+func (r *orderDetailRow) toAPI(access orderAccess, signer *media.Signer) api.OrderDetail {
 	order := r.Summary
 	return api.OrderDetail{
 		ID:                 order.ID,
@@ -66,7 +66,7 @@ func (r *orderDetailRow) toAPI(role orderRole, signer *media.Signer) api.OrderDe
 		Status:             order.Status,
 		RequestID:          order.RequestID,
 		SupplierQuoteID:    order.SupplierQuoteID,
-		JobID:              lo.Ternary(role == roleSupplier, nil, order.JobID),
+		JobID:              lo.Ternary(access.isSupplier, nil, order.JobID),
 		Items:              r.Items,
 		DeliveryKobo:       r.DeliveryKobo,
 		DeliveryDays:       r.DeliveryDays,
@@ -75,8 +75,8 @@ func (r *orderDetailRow) toAPI(role orderRole, signer *media.Signer) api.OrderDe
 		Address:            lo.EmptyableToPtr(r.Address),
 		Lat:                &r.Lat,
 		Lng:                &r.Lng,
-		ViewerSide:         role.getSide(),
-		Buyer:              user.NewContact(order.BuyerID, order.BuyerName, lo.Ternary(role == roleSupplier, r.BuyerPhone, "")),
+		ViewerSide:         access.getSide(),
+		Buyer:              user.NewContact(order.BuyerID, order.BuyerName, lo.Ternary(access.isSupplier, r.BuyerPhone, "")),
 		Supplier:           user.NewContact(order.SupplierID, order.SupplierName, lo.Ternary(order.isFunded(), r.SupplierPhone, "")),
 		DeliveryPhoto:      signer.SignOptionalMedia(order.DeliveryPhotoID),
 		CancellationReason: order.CancellationReason,

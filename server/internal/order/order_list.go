@@ -26,7 +26,7 @@ const (
 	isUnsettledCondition = "orders.status IN ('pending_payment', 'paid', 'dispatched', 'delivered', 'disputed')"
 	isFundedCondition    = "orders.status NOT IN ('pending_payment', 'expired')"
 
-	// isVisibleToClientCondition matches the orders in which Order.getRole gives @user_id a role on the buying side.
+	// isVisibleToClientCondition matches the orders in which Order.getAccess puts @user_id on the buying side.
 	isVisibleToClientCondition = `orders.id = ANY(ARRAY(
 		SELECT id FROM orders WHERE buyer_id = @user_id AND job_id IS NULL
 		UNION ALL SELECT orders.id FROM jobs JOIN orders ON orders.job_id = jobs.id WHERE jobs.occupant_id = @user_id

@@ -11,95 +11,103 @@ import (
 	"ulofix/server/internal/database"
 )
 
-// orderRole is the part that a user has in an order.
-type orderRole int
+// orderAccess is the part that a user has in an order that they can see.
+// The job's artisan has no further part: they follow the order and cannot act on it.
+type orderAccess struct {
+	// job is empty unless a job's payment funds the order.
+	job         jobAccess
+	isSupplier  bool
+	isPayer     bool
+	isConfirmer bool
+}
 
-const (
-	// roleObserver can only view: the job's artisan, or a tenant or team member who did not report the job.
-	roleObserver orderRole = iota
-	// roleClient is a party on the buying side who cannot release the escrow, such as a tenant.
-	roleClient
-	roleConfirmer
-	roleSupplier
-)
-
-// actionRule allows an action to roles while the order is in one of statuses.
+// actionRule says who may take an action, and in which statuses.
 type actionRule struct {
-	roles    []orderRole
-	statuses []api.OrderStatus
+	isPermitted func(orderAccess) bool
+	statuses    []api.OrderStatus
 }
 
 var (
-	partyRoles     = []orderRole{roleClient, roleConfirmer, roleSupplier}
 	heldStatuses   = []api.OrderStatus{api.OrderStatusPaid, api.OrderStatusDispatched, api.OrderStatusDelivered}
 	fundedStatuses = slices.Concat(heldStatuses, []api.OrderStatus{api.OrderStatusDisputed, api.OrderStatusReceived, api.OrderStatusCancelled})
 
 	actionRules = map[api.OrderAction]actionRule{
-		api.OrderActionDispatch:     {[]orderRole{roleSupplier}, []api.OrderStatus{api.OrderStatusPaid}},
-		api.OrderActionCancel:       {[]orderRole{roleSupplier}, []api.OrderStatus{api.OrderStatusPaid}},
-		api.OrderActionDeliver:      {[]orderRole{roleSupplier}, []api.OrderStatus{api.OrderStatusDispatched}},
-		api.OrderActionConfirm:      {[]orderRole{roleConfirmer}, []api.OrderStatus{api.OrderStatusDelivered}},
-		api.OrderActionRate:         {[]orderRole{roleConfirmer, roleSupplier}, []api.OrderStatus{api.OrderStatusReceived}},
-		api.OrderActionRaiseDispute: {partyRoles, heldStatuses},
-		api.OrderActionChat:         {partyRoles, fundedStatuses},
-		api.OrderActionViewReceipt:  {partyRoles, fundedStatuses},
+		api.OrderActionDispatch:     {orderAccess.canFulfil, []api.OrderStatus{api.OrderStatusPaid}},
+		api.OrderActionCancel:       {orderAccess.canFulfil, []api.OrderStatus{api.OrderStatusPaid}},
+		api.OrderActionDeliver:      {orderAccess.canFulfil, []api.OrderStatus{api.OrderStatusDispatched}},
+		api.OrderActionConfirm:      {orderAccess.canConfirm, []api.OrderStatus{api.OrderStatusDelivered}},
+		api.OrderActionRate:         {orderAccess.canRate, []api.OrderStatus{api.OrderStatusReceived}},
+		api.OrderActionRaiseDispute: {orderAccess.canDispute, heldStatuses},
+		api.OrderActionChat:         {orderAccess.canChat, fundedStatuses},
+		api.OrderActionViewReceipt:  {orderAccess.canViewReceipt, fundedStatuses},
 	}
+	orderActions = slices.Sorted(maps.Keys(actionRules))
 )
 
-// getRole returns the role of userID, or errOrderNotFound if they cannot see the order.
+// getAccess returns the part of userID, or errOrderNotFound if they cannot see the order.
 // isPaidByApprover is that of the order's escrow.
-func (o *Order) getRole(session *database.Session, userID uuid.UUID, isPaidByApprover bool) (orderRole, error) {
+func (o *Order) getAccess(session *database.Session, userID uuid.UUID, isPaidByApprover bool) (orderAccess, error) {
+	isPayer := userID == o.BuyerID
 	if userID == o.SupplierID && o.isFunded() {
-		return roleSupplier, nil
+		return orderAccess{isSupplier: true}, nil
 	}
-	if userID == o.BuyerID && o.JobID == nil {
-		return roleConfirmer, nil
+	if isPayer && o.JobID == nil {
+		return orderAccess{isPayer: true, isConfirmer: true}, nil
 	}
-	access, err := getJobAccess(session, o.JobID, userID)
+	job, err := getJobAccess(session, o.JobID, userID)
 	if err != nil {
-		return roleObserver, err
+		return orderAccess{}, err
 	}
 	switch {
-	case access.IsArtisan && o.isFunded():
-		return roleObserver, nil
-	case !access.isClient():
-		return roleObserver, errOrderNotFound
-	case isPaidByApprover && access.IsApprover, !isPaidByApprover && userID == o.BuyerID:
-		return roleConfirmer, nil
-	case access.IsRequester, access.IsApprover:
-		return roleClient, nil
+	case job.IsArtisan && o.isFunded():
+		return orderAccess{}, nil
+	case job.isClient():
+		return orderAccess{job: job, isPayer: isPayer, isConfirmer: lo.Ternary(isPaidByApprover, job.IsApprover, isPayer)}, nil
 	}
-	return roleObserver, nil
+	return orderAccess{}, errOrderNotFound
 }
 
-func (r orderRole) getSide() api.Side {
-	if r == roleSupplier {
-		return api.SideProfessional
-	}
-	return api.SideClient
+func (a orderAccess) getSide() api.Side {
+	return lo.Ternary(a.isSupplier, api.SideProfessional, api.SideClient)
 }
 
-func (o *Order) authorizeAction(role orderRole, action api.OrderAction) error {
+func (a orderAccess) canFulfil() bool { return a.isSupplier }
+
+func (a orderAccess) canConfirm() bool { return a.isConfirmer }
+
+func (a orderAccess) canRate() bool { return a.isSupplier || a.isConfirmer }
+
+func (a orderAccess) canDispute() bool {
+	return a.isSupplier || a.isConfirmer || a.job.IsOccupant || a.job.IsRequester || a.job.IsApprover
+}
+
+func (a orderAccess) canChat() bool { return a.canViewReceipt() || a.job.IsRequester }
+
+func (a orderAccess) canViewReceipt() bool {
+	return a.isSupplier || a.isPayer || a.job.IsOnPropertyTeam
+}
+
+func (o *Order) authorizeAction(access orderAccess, action api.OrderAction) error {
 	rule := actionRules[action]
-	if !slices.Contains(rule.roles, role) {
+	switch {
+	case !rule.isPermitted(access):
 		return errActionDenied
+	case slices.Contains(rule.statuses, o.Status):
+		return nil
+	case o.Status == api.OrderStatusDisputed:
+		return errOrderDisputed
 	}
-	if !slices.Contains(rule.statuses, o.Status) {
-		return errOrderStatus
-	}
-	return nil
+	return errOrderStatus
 }
 
 // listAllowedActions returns the actions that authorizeAction permits, without a second rating.
-func (o *Order) listAllowedActions(session *database.Session, role orderRole) ([]api.OrderAction, error) {
-	actions := lo.Filter(slices.Sorted(maps.Keys(actionRules)), func(action api.OrderAction, _ int) bool {
-		return o.authorizeAction(role, action) == nil
-	})
+func (o *Order) listAllowedActions(session *database.Session, access orderAccess) ([]api.OrderAction, error) {
+	actions := lo.Filter(orderActions, func(action api.OrderAction, _ int) bool { return o.authorizeAction(access, action) == nil })
 	if !slices.Contains(actions, api.OrderActionRate) {
 		return actions, nil
 	}
 	var reviewCount int64
-	err := session.Table("reviews").Where("escrow_id = ? AND reviewer_side = ?", o.EscrowID, role.getSide()).Count(&reviewCount).Error
+	err := session.Table("reviews").Where("escrow_id = ? AND reviewer_side = ?", o.EscrowID, access.getSide()).Count(&reviewCount).Error
 	if reviewCount > 0 {
 		actions = lo.Without(actions, api.OrderActionRate)
 	}
