@@ -1,8 +1,16 @@
 package checkout
 
-import "ulofix/server/internal/task"
+import (
+	"time"
+
+	"ulofix/server/internal/task"
+)
 
 // ListTasks returns the background tasks of this package.
 func (s *Service) ListTasks() []task.Definition {
-	return nil
+	return []task.Definition{
+		{Name: "retry_webhooks", Interval: 30 * time.Second, Run: s.retryDueWebhooks},
+		{Name: "poll_charges", Interval: minActivePollDelay, Run: s.pollDueCharges},
+		{Name: "expire_checkouts", Interval: 30 * time.Second, Run: s.expireCheckouts},
+	}
 }
