@@ -25,7 +25,7 @@ linters:
             - { pkg: ulofix/server/tests, desc: production code does not use test code }
         infrastructure:
           files:
-            - '**/internal/{apperror,config,money,calendar,geo,deeplink,database,task,ratelimit,mail,payment,push,realtime,pdf,spreadsheet}/**'
+            - '**/internal/{apperror,config,money,calendar,geo,deeplink,database,task,ratelimit,mail,payment,push,realtime,telemetry,pdf,spreadsheet}/**'
           list-mode: lax
           deny:
             - pkg: ulofix/server/internal
@@ -43,6 +43,7 @@ linters:
             - ulofix/server/internal/payment
             - ulofix/server/internal/push
             - ulofix/server/internal/realtime
+            - ulofix/server/internal/telemetry
             - ulofix/server/internal/pdf
             - ulofix/server/internal/spreadsheet
         core:
@@ -65,6 +66,7 @@ linters:
             - ulofix/server/internal/payment
             - ulofix/server/internal/push
             - ulofix/server/internal/realtime
+            - ulofix/server/internal/telemetry
             - ulofix/server/internal/pdf
             - ulofix/server/internal/spreadsheet
             - ulofix/server/internal/user

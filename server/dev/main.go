@@ -73,7 +73,7 @@ func runServer(ctx context.Context, address devdatabase.Address, shouldSeed bool
 
 	group, ctx := errgroup.WithContext(ctx)
 	group.Go(func() error { return server.ServeAPI(ctx, server.Listener) })
-	group.Go(func() error { return server.Worker.Run(ctx) })
+	group.Go(func() error { return server.RunWorker(ctx) })
 	fmt.Println("API listening on", server.URL)
 	return group.Wait()
 }

@@ -5,6 +5,7 @@ import (
 	"context"
 	"errors"
 	"fmt"
+	"log/slog"
 	"net"
 
 	"github.com/jonboulle/clockwork"
@@ -44,6 +45,9 @@ type Server struct {
 
 // New builds a Server. Call ServeAPI with its Listener to answer requests.
 func New(options Options) (*Server, error) {
+	// A line for each request would bury the emailed codes and the test failures.
+	slog.SetLogLoggerLevel(slog.LevelWarn)
+
 	listener, err := net.Listen("tcp", fmt.Sprintf("127.0.0.1:%d", options.Port))
 	if err != nil {
 		return nil, fmt.Errorf("port %d is unavailable; free it or set PORT: %w", options.Port, err)

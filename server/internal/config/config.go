@@ -49,6 +49,8 @@ type Config struct {
 	MediaURLSecret string `env:"MEDIA_URL_SECRET,notEmpty"`
 	MediaDirectory string `env:"MEDIA_DIRECTORY,notEmpty"`
 	BcryptCost     int    `env:"BCRYPT_COST" envDefault:"11"`
+	// MetricsAddress is the private host:port of the Prometheus metrics. Empty serves none.
+	MetricsAddress string `env:"METRICS_ADDRESS"`
 }
 
 // Load reads Config from the environment. The error names each missing or invalid variable.

@@ -1,8 +1,19 @@
 package deletion
 
-import "ulofix/server/internal/task"
+import (
+	"context"
+	"time"
+
+	"ulofix/server/internal/task"
+)
 
 // ListTasks returns the background tasks of this package.
 func (s *Service) ListTasks() []task.Definition {
-	return nil
+	return []task.Definition{{Name: "erase_accounts", Interval: 15 * time.Minute, Run: s.eraseDueAccounts}}
+}
+
+func (s *Service) eraseDueAccounts(ctx context.Context) error {
+	session := s.DB.NewSession(ctx)
+	dueQuery := session.Table("users").Where("deletion_requested_at <= ? AND erased_at IS NULL", session.Now.Add(-gracePeriod))
+	return task.SweepRows(ctx, s.DB, dueQuery, "id", s.eraseAccountIfDue)
 }

@@ -2,7 +2,6 @@ package httpapi
 
 import (
 	"errors"
-	"log/slog"
 
 	"github.com/gofiber/fiber/v3"
 	"github.com/samber/lo"
@@ -22,9 +21,6 @@ var (
 // writeError is the one place where an error becomes a response.
 func writeError(c fiber.Ctx, err error) error {
 	appError := classifyError(err)
-	if appError.Status >= fiber.StatusInternalServerError {
-		slog.ErrorContext(c.Context(), "request failed", "method", c.Method(), "route", c.Route().Path, "error", err)
-	}
 	return c.Status(appError.Status).JSON(api.Error{
 		Code:    appError.Code,
 		Message: appError.Message,

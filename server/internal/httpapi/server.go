@@ -28,6 +28,7 @@ func NewServer(handler *Handler, settings config.HTTP) (*fiber.App, error) {
 	server := fiber.New(fiber.Config{
 		Immutable:                    true,
 		BodyLimit:                    maxBodyBytes,
+		StreamRequestBody:            true,
 		ReadTimeout:                  readTimeout,
 		IdleTimeout:                  idleTimeout,
 		DisablePreParseMultipartForm: true,
@@ -38,10 +39,12 @@ func NewServer(handler *Handler, settings config.HTTP) (*fiber.App, error) {
 		ProxyHeader:                  "X-Real-IP",
 		EnableIPValidation:           true,
 	})
-	server.Use(recoverer.New(recoverer.Config{EnableStackTrace: true}))
+	server.Use(recordRequest, recoverer.New(recoverer.Config{EnableStackTrace: true}))
 	if len(settings.AllowedOrigins) > 0 {
 		server.Use(cors.New(cors.Config{AllowOrigins: settings.AllowedOrigins, MaxAge: int(time.Hour.Seconds())}))
 	}
+	limitAuthRequests(server, settings.AuthRequestsPerMinute)
+	server.Use(receiveBody)
 
 	route.RegisterHandlersWithOptions(server, route.NewStrictHandler(handler, nil), route.FiberServerOptions{
 		HandlerMiddlewares: []route.HandlerMiddlewareFunc{func(c fiber.Ctx, next fiber.Handler) error {

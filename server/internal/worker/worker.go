@@ -12,6 +12,7 @@ import (
 	"github.com/redis/go-redis/v9"
 
 	"ulofix/server/internal/task"
+	"ulofix/server/internal/telemetry"
 )
 
 const (
@@ -56,9 +57,12 @@ func (w *Worker) Run(ctx context.Context) error {
 // newTaskHandler logs a failure and reports success, because the next sweep is the retry.
 func newTaskHandler(definition task.Definition) asynq.HandlerFunc {
 	return func(ctx context.Context, _ *asynq.Task) error {
+		outcome := "success"
 		if err := definition.Run(ctx); err != nil {
+			outcome = "failure"
 			slog.ErrorContext(ctx, "task failed", "task", definition.Name, "error", err)
 		}
+		telemetry.TaskRuns.WithLabelValues(string(definition.Name), outcome).Inc()
 		return nil
 	}
 }
