@@ -14,9 +14,9 @@ export function useWalletTransactions() {
   return usePagedQuery({ queryKey: ['wallet', 'transactions'], url: '/wallet/transactions' });
 }
 
-/** @returns {import('@tanstack/react-query').UseQueryResult<Schemas['BankPage']>} */
+/** @returns {import('@tanstack/react-query').UseInfiniteQueryResult<Schemas['Bank'][]>} */
 export function useBanks() {
-  return useApiQuery({ queryKey: ['banks'], url: '/banks', staleTime: BANKS_STALE_TIME_MS });
+  return usePagedQuery({ queryKey: ['banks'], url: '/banks', staleTime: BANKS_STALE_TIME_MS });
 }
 
 export function useSaveBankAccount() {

@@ -1,0 +1,33 @@
+import { z } from 'zod';
+
+import { useCreateDisputeStatement } from '../../api/disputes';
+import { FormScreen, TextField, useZodForm } from '../../components';
+import { useStableId } from '../../hooks/useStableId';
+import { EvidenceField, evidenceSchema, statementTextSchema } from './EvidenceField';
+
+const schema = z.object({ text: statementTextSchema, evidence_ids: evidenceSchema });
+
+export function DisputeResponseScreen({ route, navigation }) {
+  const { disputeId, initialValues = { text: '', evidence_ids: [] } } = route.params;
+  const id = useStableId();
+  const createStatement = useCreateDisputeStatement(disputeId);
+  const form = useZodForm(schema, initialValues);
+
+  return (
+    <FormScreen
+      form={form}
+      submitLabel="Send response"
+      onSubmit={values => createStatement.mutateAsync({ id, ...values })}
+      successMessage="Response sent."
+      onSuccess={() => navigation.popTo('DisputeDetail', { disputeId })}
+    >
+      <TextField
+        name="text"
+        label="What should Ulofix know?"
+        hint="The other side sees this too."
+        multiline
+      />
+      <EvidenceField />
+    </FormScreen>
+  );
+}
