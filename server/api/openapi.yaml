@@ -2205,7 +2205,7 @@ paths:
   /imports/{import_kind}:
     post:
       operationId: commitImport
-      summary: Import every row, or none.
+      summary: Import every row, or none. A row with a problem makes it a 400.
       tags: [Imports]
       parameters:
         - { $ref: '#/components/parameters/ImportTarget' }
@@ -5045,7 +5045,10 @@ components:
       required: [released_kobo, held_kobo, refunded_kobo, job_count]
       properties:
         released_kobo: { $ref: '#/components/schemas/Kobo' }
-        held_kobo: { $ref: '#/components/schemas/Kobo' }
+        held_kobo:
+          allOf:
+            - { $ref: '#/components/schemas/Kobo' }
+          description: The balance at the end of the row's month, or else of the range.
         refunded_kobo: { $ref: '#/components/schemas/Kobo' }
         job_count: { type: integer }
 
@@ -5075,9 +5078,15 @@ components:
         total: { $ref: '#/components/schemas/Spend' }
         job_counts: { $ref: '#/components/schemas/JobCounts' }
         months: { type: array, items: { $ref: '#/components/schemas/SpendRow' } }
-        properties: { type: array, items: { $ref: '#/components/schemas/SpendRow' } }
+        properties:
+          type: array
+          items: { $ref: '#/components/schemas/SpendRow' }
+          description: The 100 largest.
         categories: { type: array, items: { $ref: '#/components/schemas/SpendRow' } }
-        artisans: { type: array, items: { $ref: '#/components/schemas/SpendRow' } }
+        artisans:
+          type: array
+          items: { $ref: '#/components/schemas/SpendRow' }
+          description: The 100 largest, with suppliers paid from a job's payment.
 
     EarningsRow:
       type: object
@@ -5165,7 +5174,17 @@ components:
 
     ImportResult:
       type: object
-      required: [can_import, property_count, unit_count, lease_count, catalog_item_count, rows]
+      required:
+        [
+          can_import,
+          property_count,
+          unit_count,
+          lease_count,
+          catalog_item_count,
+          rows,
+          invitation_count,
+          ignored_columns,
+        ]
       properties:
         can_import: { type: boolean }
         property_count:
@@ -5175,6 +5194,11 @@ components:
         lease_count: { type: integer }
         catalog_item_count: { type: integer }
         rows: { type: array, items: { $ref: '#/components/schemas/ImportRow' } }
+        invitation_count: { type: integer, description: The tenants who are invited by email. }
+        ignored_columns:
+          type: array
+          items: { type: string }
+          description: Headings that match no column.
 
     CatalogItem:
       type: object
