@@ -7,6 +7,8 @@ import (
 	"fmt"
 	"time"
 
+	"github.com/jackc/pgx/v5"
+	"github.com/jackc/pgx/v5/stdlib"
 	"github.com/jonboulle/clockwork"
 	"gorm.io/driver/postgres"
 	"gorm.io/gorm"
@@ -27,9 +29,15 @@ type DB struct {
 
 // Open connects to settings.URL.
 func Open(settings config.Database, clock clockwork.Clock) (*DB, error) {
-	db := &DB{clock: clock, OnCommit: func([]any) {}}
-	var err error
-	db.gormDB, err = gorm.Open(postgres.Open(settings.URL), &gorm.Config{
+	connectionConfig, err := pgx.ParseConfig(settings.URL)
+	if err != nil {
+		return nil, fmt.Errorf("parse DATABASE_URL: %w", err)
+	}
+	// Compiling a report's plan takes longer than running it.
+	connectionConfig.RuntimeParams["jit"] = "off"
+
+	db := &DB{clock: clock, pool: stdlib.OpenDB(*connectionConfig), OnCommit: func([]any) {}}
+	db.gormDB, err = gorm.Open(postgres.New(postgres.Config{Conn: db.pool}), &gorm.Config{
 		SkipDefaultTransaction: true,
 		NowFunc:                db.Now,
 		// GORM's logger prints statement parameters, which hold personal data.
@@ -37,9 +45,6 @@ func Open(settings config.Database, clock clockwork.Clock) (*DB, error) {
 	})
 	if err != nil {
 		return nil, fmt.Errorf("connect to PostgreSQL at DATABASE_URL: %w", err)
-	}
-	if db.pool, err = db.gormDB.DB(); err != nil {
-		return nil, fmt.Errorf("get connection pool: %w", err)
 	}
 	db.pool.SetMaxOpenConns(settings.MaxConnections)
 	db.pool.SetMaxIdleConns(settings.MaxConnections)
