@@ -5,6 +5,7 @@ export { Button } from './Button';
 export { Card, RowGroup } from './Card';
 export { Chip, FilterChips } from './Chips';
 export { ComparisonTable } from './ComparisonTable';
+export { CallButton, ContactRow } from './ContactRow';
 export { DetailRow } from './DetailRow';
 export { DocumentButton } from './DocumentButton';
 export { Icon, IconLabel, IconTile } from './Icon';
