@@ -4,6 +4,7 @@ import (
 	"context"
 
 	"ulofix/server/api/route"
+	"ulofix/server/internal/engagement"
 )
 
 func (h *Handler) ListOrders(ctx context.Context, request route.ListOrdersRequestObject) (route.ListOrdersResponseObject, error) {
@@ -38,4 +39,12 @@ func (h *Handler) ConfirmOrder(ctx context.Context, request route.ConfirmOrderRe
 	}
 	order, err := h.Details.GetOrder(ctx, getUserID(ctx), request.ID)
 	return route.ConfirmOrder200JSONResponse(order), err
+}
+
+func (h *Handler) CancelOrder(ctx context.Context, request route.CancelOrderRequestObject) (route.CancelOrderResponseObject, error) {
+	if err := engagement.CancelOrder(ctx, h.DB, getUserID(ctx), request.ID, request.Body.Reason); err != nil {
+		return nil, err
+	}
+	order, err := h.Details.GetOrder(ctx, getUserID(ctx), request.ID)
+	return route.CancelOrder200JSONResponse(order), err
 }

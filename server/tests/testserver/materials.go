@@ -136,3 +136,20 @@ func (u *User) GetOrder(t testing.TB, orderID uuid.UUID) api.OrderDetail {
 	t.Helper()
 	return DecodeBody[api.OrderDetail](t, u.Get(t, fmt.Sprintf("/orders/%s", orderID)))
 }
+
+// CreatePaidOrder is CreateQuotedRequest with the quote accepted and paid.
+func (s *Server) CreatePaidOrder(t testing.TB, options RequestOptions) *Purchase {
+	t.Helper()
+	purchase := s.CreateQuotedRequest(t, options)
+	purchase.Escrow = s.PayEscrow(t, DecodeBody[api.Escrow](t, purchase.AcceptQuote(t)))
+	purchase.OrderID = purchase.Escrow.RefID
+	return purchase
+}
+
+// CreateDeliveredOrder is CreatePaidOrder with the order delivered.
+func (s *Server) CreateDeliveredOrder(t testing.TB, options RequestOptions) *Purchase {
+	t.Helper()
+	purchase := s.CreatePaidOrder(t, options)
+	purchase.DeliverOrder(t)
+	return purchase
+}
