@@ -81,7 +81,10 @@ func (a orderAccess) canDispute() bool {
 	return a.isSupplier || a.isConfirmer || a.job.IsOccupant || a.job.IsRequester || a.job.IsApprover
 }
 
-func (a orderAccess) canChat() bool { return a.canViewReceipt() || a.job.IsRequester }
+// canChat matches the view thread_members.
+func (a orderAccess) canChat() bool {
+	return a.isSupplier || a.isConfirmer || a.job.IsRequester || a.job.IsApprover
+}
 
 func (a orderAccess) canViewReceipt() bool {
 	return a.isSupplier || a.isPayer || a.job.IsOnPropertyTeam
