@@ -19,6 +19,7 @@ import (
 
 	"ulofix/server/dev/devdatabase"
 	"ulofix/server/dev/devserver"
+	"ulofix/server/dev/seed"
 	"ulofix/server/dev/smtpsink"
 	"ulofix/server/internal/config"
 	"ulofix/server/internal/database"
@@ -69,6 +70,10 @@ func runServer(ctx context.Context, address devdatabase.Address, shouldSeed bool
 	}
 	if _, err := server.OpenAdminSession(ctx, devserver.AdminEmail); err != nil {
 		return err
+	}
+	if shouldSeed {
+		// Ctrl-C must not leave half of the sample data behind.
+		seed.SeedIfEmpty(context.WithoutCancel(ctx), server)
 	}
 
 	group, ctx := errgroup.WithContext(ctx)

@@ -24,6 +24,8 @@ var erasureStatements = []string{
 	`DELETE FROM favourites WHERE user_id = @user_id`,
 	`DELETE FROM professional_profiles WHERE user_id = @user_id`,
 	`DELETE FROM notifications WHERE user_id = @user_id`,
+	// Other users' notifications quote the titles of this user's jobs.
+	`DELETE FROM notifications WHERE link IN (SELECT 'ulofix://jobs/' || id FROM jobs WHERE requester_id = @user_id)`,
 	`DELETE FROM outgoing_emails WHERE recipient = @email`,
 	`UPDATE jobs SET description = '', photo_ids = '{}' WHERE requester_id = @user_id`,
 	`WITH erased AS (

@@ -9,7 +9,7 @@ import (
 
 // ListTasks returns the background tasks of this package.
 func (s *Service) ListTasks() []task.Definition {
-	return []task.Definition{{Name: "erase_accounts", Interval: 15 * time.Minute, Run: s.eraseDueAccounts}}
+	return []task.Definition{{Name: "erase_accounts", Interval: time.Hour, Run: s.eraseDueAccounts}}
 }
 
 func (s *Service) eraseDueAccounts(ctx context.Context) error {

@@ -4,9 +4,7 @@ import (
 	"errors"
 
 	"github.com/gofiber/fiber/v3"
-	"github.com/samber/lo"
 
-	"ulofix/server/api"
 	"ulofix/server/internal/apperror"
 	"ulofix/server/internal/database"
 )
@@ -20,12 +18,8 @@ var (
 
 // writeError is the one place where an error becomes a response.
 func writeError(c fiber.Ctx, err error) error {
-	appError := classifyError(err)
-	return c.Status(appError.Status).JSON(api.Error{
-		Code:    appError.Code,
-		Message: appError.Message,
-		Fields:  lo.EmptyableToPtr(appError.Fields),
-	})
+	status, body := DescribeError(err)
+	return c.Status(status).JSON(body)
 }
 
 func classifyError(err error) *apperror.Error {
