@@ -21,6 +21,7 @@ export { SegmentedControl } from './SegmentedControl';
 export { StatGrid, StatTile } from './StatTile';
 export { Stepper } from './Stepper';
 export { Touchable } from './Touchable';
+export { TransferSummary } from './TransferSummary';
 export { Wordmark } from './Wordmark';
 
 export { ChipsField, ChoiceListField, SegmentedField, SwitchField } from './form/ChoiceFields';

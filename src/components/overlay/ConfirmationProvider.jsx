@@ -2,10 +2,10 @@ import { createContext, useCallback, useContext, useState } from 'react';
 import { Keyboard } from 'react-native';
 
 import { useAsyncAction } from '../../hooks/useAsyncAction';
-import { Amount, AppText } from '../AppText';
+import { AppText } from '../AppText';
 import { Button } from '../Button';
-import { Card } from '../Card';
 import { SubmitButton } from '../form/SubmitButton';
+import { TransferSummary } from '../TransferSummary';
 import { BottomSheet } from './BottomSheet';
 
 /**
@@ -55,7 +55,7 @@ function ConfirmationDialog({
   message,
   amountKobo,
   recipientName,
-  recipientPrefix = 'to',
+  recipientPrefix,
   confirmLabel,
   cancelLabel = 'Not now',
   isDestructive = false,
@@ -93,10 +93,11 @@ function ConfirmationDialog({
   return (
     <BottomSheet title={title} footer={footer} onClose={cancelConfirmation}>
       {amountKobo !== undefined && (
-        <Card tone="escrow" gap="xs">
-          <Amount kobo={amountKobo} variant="display" color="escrow" align="center" />
-          <AppText align="center">{`${recipientPrefix} ${recipientName}`}</AppText>
-        </Card>
+        <TransferSummary
+          amountKobo={amountKobo}
+          recipientName={recipientName}
+          recipientPrefix={recipientPrefix}
+        />
       )}
       {Boolean(message) && <AppText color="textSecondary">{message}</AppText>}
     </BottomSheet>

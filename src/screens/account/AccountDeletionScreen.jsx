@@ -1,26 +1,19 @@
 import { useState } from 'react';
-import { z } from 'zod';
 
-import { useCancelDeletion, useDeletionStatus, useRequestDeletion } from '../../api/account';
+import { useCancelDeletion, useDeletionStatus } from '../../api/account';
 import {
-  AppText,
   Button,
-  FormSheet,
   ListRow,
   Notice,
-  PasswordField,
   QueryScreen,
   RowGroup,
   Section,
   useToast,
-  useZodForm,
 } from '../../components';
 import { useOpenLink } from '../../hooks/useOpenLink';
 import { useRefetchOnFocus } from '../../hooks/useRefetchOnFocus';
 import { formatDate } from '../../utils/dates';
-import { passwordSchema } from '../../utils/schemas';
-
-const deletionSchema = z.object({ password: passwordSchema });
+import { DeletionSheet } from './DeletionSheet';
 
 const CONSEQUENCES = [
   {
@@ -80,7 +73,12 @@ export function AccountDeletionScreen() {
               ))}
             </RowGroup>
           </Section>
-          {isConfirming && <DeletionSheet onClose={() => setIsConfirming(false)} />}
+          {isConfirming && (
+            <DeletionSheet
+              balanceKobo={status.wallet_balance_kobo}
+              onClose={() => setIsConfirming(false)}
+            />
+          )}
         </>
       )}
     </QueryScreen>
@@ -109,24 +107,6 @@ function BlockerList({ blockers }) {
         />
       ))}
     </Section>
-  );
-}
-
-function DeletionSheet({ onClose }) {
-  const form = useZodForm(deletionSchema, { password: '' });
-  const requestDeletion = useRequestDeletion();
-  return (
-    <FormSheet
-      title="Delete your account?"
-      form={form}
-      submitLabel="Request deletion"
-      submitVariant="danger"
-      onSubmit={requestDeletion.mutateAsync}
-      onClose={onClose}
-    >
-      <AppText color="textSecondary">Enter your password so we know it is you.</AppText>
-      <PasswordField name="password" label="Password" submitsForm />
-    </FormSheet>
   );
 }
 

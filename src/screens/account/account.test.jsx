@@ -17,6 +17,9 @@ function renderDeletion(status) {
   return renderScreen(AccountDeletionScreen, {
     responses: {
       'GET /me/deletion-request': status,
+      'GET /wallet': {
+        bank_account: { account_name: 'Ada Obi', bank_name: 'Kuda', account_number: '0123456789' },
+      },
       'POST /me/deletion-request': REQUESTED,
       'DELETE /me/deletion-request': NOT_REQUESTED,
     },
@@ -62,6 +65,15 @@ test('a blocker is named and disables deletion', async () => {
 
   expect(await screen.findByText(message)).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: 'Delete my account' })).toBeDisabled();
+});
+
+test('a deletion request names the closing withdrawal and its bank account', async () => {
+  await renderDeletion({ ...NOT_REQUESTED, wallet_balance_kobo: 80_000 });
+
+  await pressButton('Delete my account');
+
+  expect(await screen.findByText('to Ada Obi, Kuda 0123456789')).toBeOnTheScreen();
+  expect(screen.getByText('₦800.00')).toBeOnTheScreen();
 });
 
 test('a deletion request shows the date of erasure', async () => {

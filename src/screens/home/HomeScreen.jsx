@@ -1,7 +1,11 @@
+import { useNavigation } from '@react-navigation/native';
+
 import { useHome } from '../../api/home';
 import { useActiveRole } from '../../auth/SessionContext';
-import { QueryContent, Screen } from '../../components';
+import { QueryContent, Screen, Section } from '../../components';
 import { PendingDeletionNotice } from '../account/PendingDeletionNotice';
+import { TenancyCard } from '../leases/TenancyCard';
+import { InvitationCard } from '../team/InvitationCard';
 import { EscrowExplainer } from './EscrowExplainer';
 import { PortfolioSection } from './PortfolioSection';
 import { ReportIssueCard } from './ReportIssueCard';
@@ -25,8 +29,18 @@ export function HomeScreen() {
 function PrioritySections({ home }) {
   return (
     <>
+      <CardSection title="Invitations" routeName="Invitations">
+        {home.invitations.map(invitation => (
+          <InvitationCard key={invitation.id} invitation={invitation} />
+        ))}
+      </CardSection>
       <TaskSection tasks={home.tasks} />
       {home.portfolio && <PortfolioSection summary={home.portfolio} />}
+      <CardSection title="Your home">
+        {home.tenancies.map(lease => (
+          <TenancyCard key={lease.id} lease={lease} />
+        ))}
+      </CardSection>
     </>
   );
 }
@@ -37,5 +51,18 @@ function ActivitySections({ home }) {
       <VisitSection visits={home.upcoming_visits} />
       {home.active_jobs.length === 0 && <EscrowExplainer />}
     </>
+  );
+}
+
+/** Renders nothing when `children` is an empty list. `routeName` is the full list. */
+function CardSection({ title, routeName, children }) {
+  const navigation = useNavigation();
+  if (children.length === 0) {
+    return null;
+  }
+  return (
+    <Section title={title} onAction={routeName && (() => navigation.navigate(routeName))}>
+      {children}
+    </Section>
   );
 }
