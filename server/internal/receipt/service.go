@@ -9,3 +9,9 @@ import (
 type Service struct {
 	DB *database.DB
 }
+
+// Receipt is a PDF and the number printed on it.
+type Receipt struct {
+	Number  string
+	Content []byte
+}
