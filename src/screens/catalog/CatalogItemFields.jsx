@@ -1,0 +1,41 @@
+import { useWatch } from 'react-hook-form';
+
+import { AmountField, Column, IntegerField, PhotoField, Row, TextField } from '../../components';
+import { UnitSuggestions } from './UnitSuggestions';
+
+export function CatalogItemFields() {
+  return (
+    <>
+      <TextField name="name" label="Name" placeholder="e.g. Dangote cement 50kg" nextName="unit" />
+      <Column gap="sm">
+        <TextField
+          name="unit"
+          label="Sold by the"
+          placeholder="e.g. bag"
+          autoCapitalize="none"
+          nextName="price_kobo"
+        />
+        <UnitSuggestions name="unit" />
+      </Column>
+      <PriceAndStockFields />
+      <PhotoField name="photo_id" label="Photo (optional)" />
+    </>
+  );
+}
+
+export function PriceAndStockFields() {
+  const unit = useWatch({ name: 'unit' }).trim();
+  return (
+    <Row gap="md" align="flex-start">
+      <AmountField
+        name="price_kobo"
+        label="Price"
+        hint={unit && `Per ${unit}`}
+        nextName="stock"
+        selectTextOnFocus
+        isFlexible
+      />
+      <IntegerField name="stock" label="In stock" hint="Orders reduce it" isFlexible />
+    </Row>
+  );
+}

@@ -1,0 +1,39 @@
+import {
+  Amount,
+  AppText,
+  Card,
+  Column,
+  DetailRow,
+  Divider,
+  Row,
+  StatusPill,
+} from '../../components';
+import { formatNaira } from '../../utils/money';
+import { formatUnitQuantity } from '../../utils/units';
+
+/** The lines, delivery fee and total of a `SupplierQuote` or an `OrderDetail`, then `children`. */
+export function QuoteLinesCard({ quote, children }) {
+  return (
+    <Card>
+      {quote.items.map(line => (
+        <Column key={line.request_item_index} gap="none">
+          <AppText variant="bodyStrong" color={line.in_stock ? 'text' : 'textSecondary'}>
+            {line.name}
+          </AppText>
+          <Row justify="space-between" isWrapping>
+            <AppText variant="caption">{`${formatUnitQuantity(line.qty, line.unit)} at ${formatNaira(line.unit_kobo)}`}</AppText>
+            {line.in_stock ? (
+              <Amount kobo={line.total_kobo} />
+            ) : (
+              <StatusPill label="Out of stock" tone="danger" />
+            )}
+          </Row>
+        </Column>
+      ))}
+      <Divider />
+      <DetailRow label="Delivery" amountKobo={quote.delivery_kobo} />
+      <DetailRow label="Total" amountKobo={quote.total_kobo} isTotal />
+      {children}
+    </Card>
+  );
+}

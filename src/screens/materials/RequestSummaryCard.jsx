@@ -1,0 +1,42 @@
+import {
+  AppText,
+  Card,
+  Column,
+  DetailRow,
+  Divider,
+  IconLabel,
+  Row,
+  StatusPill,
+} from '../../components';
+import { formatRelativeTime } from '../../utils/dates';
+import { formatUnitQuantity } from '../../utils/units';
+import { formatRequestArea, getRequestStatusPill } from './materialCopy';
+
+/** The status, items and destination of a `MaterialRequestDetail`. */
+export function RequestSummaryCard({ request }) {
+  const { status, quotes, viewer_side: side } = request;
+  const summary = {
+    status,
+    quote_count: quotes.filter(quote => quote.status === 'sent').length,
+    own_quote_status: side === 'professional' ? quotes[0]?.status : undefined,
+  };
+  return (
+    <Card>
+      <Row justify="space-between" isWrapping>
+        <StatusPill {...getRequestStatusPill(summary, side)} />
+        <AppText variant="caption">{formatRelativeTime(request.created_at)}</AppText>
+      </Row>
+      <Column gap="sm">
+        {request.items.map((item, index) => (
+          <DetailRow
+            key={index}
+            label={item.name}
+            value={formatUnitQuantity(item.qty, item.unit)}
+          />
+        ))}
+      </Column>
+      <Divider />
+      <IconLabel icon="map-marker-outline" label={request.address ?? formatRequestArea(request)} />
+    </Card>
+  );
+}

@@ -1,0 +1,113 @@
+import { useNavigation } from '@react-navigation/native';
+import { useWatch } from 'react-hook-form';
+
+import { useCatalogSuggestions } from '../../api/catalog';
+import { useMaterialRequest, useSendSupplierQuote } from '../../api/materialRequests';
+import {
+  AmountField,
+  DateField,
+  DetailRow,
+  FormScreen,
+  IconLabel,
+  IntegerField,
+  QueryGate,
+  Row,
+  Section,
+  useZodForm,
+} from '../../components';
+import { useStableId } from '../../hooks/useStableId';
+import { addToDate, getToday } from '../../utils/dates';
+import { formatRequestArea } from './materialCopy';
+import { QuoteLineEditor } from './QuoteLineEditor';
+import {
+  buildQuoteValues,
+  calculateQuoteTotal,
+  MAX_VALIDITY_DAYS,
+  quoteSchema,
+} from './supplierQuoteForm';
+
+export function SupplierQuoteEditorScreen({ route }) {
+  const requestQuery = useMaterialRequest(route.params.requestId);
+  const suggestionsQuery = useCatalogSuggestions(route.params.requestId);
+  return (
+    <QueryGate query={requestQuery}>
+      {request => (
+        <QueryGate query={suggestionsQuery}>
+          {({ items }) => <QuoteForm request={request} suggestions={items} />}
+        </QueryGate>
+      )}
+    </QueryGate>
+  );
+}
+
+function QuoteForm({ request, suggestions }) {
+  const navigation = useNavigation();
+  const id = useStableId();
+  const sendQuote = useSendSupplierQuote(request.id);
+  const form = useZodForm(quoteSchema, buildQuoteValues(request.items, suggestions));
+  const hasQuotedLine = useWatch({
+    control: form.control,
+    name: 'lines',
+    compute: lines => lines.some(line => line.catalogItem),
+  });
+  const today = getToday();
+
+  return (
+    <FormScreen
+      form={form}
+      subtitle={formatRequestArea(request)}
+      footer={
+        hasQuotedLine ? (
+          <QuoteTotal />
+        ) : (
+          <IconLabel
+            icon="information-outline"
+            label="Choose a catalogue item for at least one line."
+          />
+        )
+      }
+      isSubmitDisabled={!hasQuotedLine}
+      submitLabel="Send quote"
+      successMessage="Your quote was sent."
+      onSubmit={values => sendQuote.mutateAsync({ id, ...values })}
+      onSuccess={() => navigation.popTo('MaterialRequestDetail', { requestId: request.id })}
+    >
+      {request.items.map((item, index) => (
+        <QuoteLineEditor
+          key={index}
+          index={index}
+          requestedItem={item}
+          suggestedItems={suggestions[index].catalog_items}
+        />
+      ))}
+      <Section title="Delivery and validity">
+        <Row gap="md" align="flex-start">
+          <AmountField
+            name="delivery_kobo"
+            label="Delivery fee"
+            hint="0 if it is free"
+            nextName="delivery_days"
+            isFlexible
+          />
+          <IntegerField
+            name="delivery_days"
+            label="Days to deliver"
+            hint="0 for the same day"
+            isFlexible
+          />
+        </Row>
+        <DateField
+          name="valid_until"
+          label="Prices valid until"
+          minimumDate={today}
+          maximumDate={addToDate(today, { days: MAX_VALIDITY_DAYS })}
+        />
+      </Section>
+    </FormScreen>
+  );
+}
+
+function QuoteTotal() {
+  const [lines, deliveryText] = useWatch({ name: ['lines', 'delivery_kobo'] });
+  return <DetailRow label="Total" amountKobo={calculateQuoteTotal(lines, deliveryText)} isTotal />;
+}

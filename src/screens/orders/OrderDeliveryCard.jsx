@@ -1,0 +1,74 @@
+import { useState } from 'react';
+import { StyleSheet } from 'react-native';
+
+import {
+  AppText,
+  BottomSheet,
+  Card,
+  Column,
+  DetailRow,
+  Divider,
+  IconButton,
+  PhotoStrip,
+  Row,
+} from '../../components';
+import { usePlatform } from '../../platform/PlatformContext';
+import { addToDate, formatDateTime, formatDay, toPlainDate } from '../../utils/dates';
+
+export function OrderDeliveryCard({ order }) {
+  const dates = listDeliveryDates(order);
+  return (
+    <Card>
+      <Row>
+        <Column gap="none" isFlexible>
+          <AppText variant="caption">{order.area_name}</AppText>
+          <AppText variant="bodyStrong" selectable>
+            {order.address ?? 'Address removed'}
+          </AppText>
+        </Column>
+        {Boolean(order.address) && <MapButton point={{ lat: order.lat, lng: order.lng }} />}
+      </Row>
+      {dates.length > 0 && <Divider />}
+      {dates.map(date => (
+        <DetailRow key={date.label} {...date} />
+      ))}
+      {order.delivery_photo && <PhotoStrip photos={[order.delivery_photo]} size={120} />}
+    </Card>
+  );
+}
+
+function listDeliveryDates({ status, escrow, delivery_days, dispatched_at, delivered_at }) {
+  const isAwaitingDelivery = status === 'paid' || status === 'dispatched';
+  return [
+    isAwaitingDelivery && {
+      label: 'Due',
+      value: formatDay(addToDate(toPlainDate(escrow.funded_at), { days: delivery_days })),
+    },
+    dispatched_at && { label: 'Dispatched', value: formatDateTime(dispatched_at) },
+    delivered_at && { label: 'Delivered', value: formatDateTime(delivered_at) },
+  ].filter(Boolean);
+}
+
+/** The map loads only on request, to save mobile data. */
+function MapButton({ point }) {
+  const { MapPicker } = usePlatform();
+  const [isOpen, setIsOpen] = useState(false);
+  return (
+    <>
+      <IconButton icon="map-marker-outline" label="Show on map" onPress={() => setIsOpen(true)} />
+      {isOpen && (
+        <BottomSheet
+          title="Delivery location"
+          isScrollable={false}
+          onClose={() => setIsOpen(false)}
+        >
+          <MapPicker point={point} center={point} style={styles.map} />
+        </BottomSheet>
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  map: { flex: 1 },
+});

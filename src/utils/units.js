@@ -1,0 +1,29 @@
+import { formatQuantity } from './quantity';
+
+const PLURALS_BY_UNIT = new Map([
+  ['bag', 'bags'],
+  ['piece', 'pieces'],
+  ['length', 'lengths'],
+  ['tonne', 'tonnes'],
+  ['metre', 'metres'],
+  ['litre', 'litres'],
+  ['sheet', 'sheets'],
+  ['roll', 'rolls'],
+  ['carton', 'cartons'],
+  ['bucket', 'buckets'],
+  ['bundle', 'bundles'],
+  ['pack', 'packs'],
+  ['set', 'sets'],
+  ['trip', 'trips'],
+  ['kg', 'kg'],
+]);
+
+export const COMMON_UNITS = [...PLURALS_BY_UNIT.keys()];
+
+/** `1 bag`, `2.5 tonnes`. Any other unit is shown as the user typed it. */
+export function formatUnitQuantity(qty, unit) {
+  const pluralUnit = PLURALS_BY_UNIT.get(unit.toLowerCase()) ?? unit;
+  // Without the sign, 5 of `50kg bag` would read as one number.
+  const separator = /^\d/.test(unit) ? ' × ' : ' ';
+  return `${formatQuantity(qty)}${separator}${qty === 1 ? unit : pluralUnit}`;
+}
