@@ -12,7 +12,7 @@ import (
 )
 
 // orderAccess is the part that a user has in an order that they can see.
-// The job's artisan has no further part: they follow the order and cannot act on it.
+// The job's artisan can follow the order and chat about its delivery, and cannot move its money.
 type orderAccess struct {
 	// job is empty unless a job's payment funds the order.
 	job         jobAccess
@@ -60,7 +60,7 @@ func (o *Order) getAccess(session *database.Session, userID uuid.UUID, isPaidByA
 	}
 	switch {
 	case job.IsArtisan && o.isFunded():
-		return orderAccess{}, nil
+		return orderAccess{job: jobAccess{IsArtisan: true}}, nil
 	case job.isClient():
 		return orderAccess{job: job, isPayer: isPayer, isConfirmer: lo.Ternary(isPaidByApprover, job.IsApprover, isPayer)}, nil
 	}
@@ -83,7 +83,7 @@ func (a orderAccess) canDispute() bool {
 
 // canChat matches the view thread_members.
 func (a orderAccess) canChat() bool {
-	return a.isSupplier || a.isConfirmer || a.job.IsRequester || a.job.IsApprover
+	return a.isSupplier || a.isConfirmer || a.job.IsRequester || a.job.IsApprover || a.job.IsArtisan
 }
 
 func (a orderAccess) canViewReceipt() bool {

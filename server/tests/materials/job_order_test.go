@@ -65,7 +65,7 @@ func TestSupplierGetsJobAddressOnceOrderIsFunded(t *testing.T) {
 	require.Equal(t, *funded.payer.GetJob(t, funded.jobID).Address, *funded.Supplier.GetOrder(t, funded.OrderID).Address)
 }
 
-func TestArtisanFollowsJobOrderWithoutActingOnIt(t *testing.T) {
+func TestArtisanFollowsJobOrderAndCanOnlyChat(t *testing.T) {
 	t.Parallel()
 	server := testserver.New(t)
 	funded := createJobOrder(t, server, testserver.JobOptions{})
@@ -74,7 +74,7 @@ func TestArtisanFollowsJobOrderWithoutActingOnIt(t *testing.T) {
 
 	require.Equal(t, []uuid.UUID{funded.OrderID}, listIDs(t, funded.artisan, "/orders"))
 	require.Contains(t, listNotificationTitles(t, funded.artisan), "Materials delivered")
-	require.Empty(t, funded.artisan.GetOrder(t, funded.OrderID).AllowedActions)
+	require.Equal(t, []api.OrderAction{api.OrderActionChat}, funded.artisan.GetOrder(t, funded.OrderID).AllowedActions)
 }
 
 func TestTenantCannotReleaseLandlordsOrder(t *testing.T) {
