@@ -15,6 +15,21 @@ func (h *Handler) CreateJob(ctx context.Context, request route.CreateJobRequestO
 	return route.CreateJob201JSONResponse(jobDetail), err
 }
 
+func (h *Handler) ListJobs(ctx context.Context, request route.ListJobsRequestObject) (route.ListJobsResponseObject, error) {
+	page, err := h.Jobs.ListJobs(ctx, getUserID(ctx), request.Params)
+	return route.ListJobs200JSONResponse(page), err
+}
+
+func (h *Handler) ListNearbyJobs(ctx context.Context, request route.ListNearbyJobsRequestObject) (route.ListNearbyJobsResponseObject, error) {
+	page, err := h.Jobs.ListNearbyJobs(ctx, getUserID(ctx), request.Params)
+	return route.ListNearbyJobs200JSONResponse(page), err
+}
+
+func (h *Handler) ListApprovals(ctx context.Context, request route.ListApprovalsRequestObject) (route.ListApprovalsResponseObject, error) {
+	page, err := h.Jobs.ListApprovals(ctx, getUserID(ctx), request.Params)
+	return route.ListApprovals200JSONResponse(page), err
+}
+
 func (h *Handler) GetJob(ctx context.Context, request route.GetJobRequestObject) (route.GetJobResponseObject, error) {
 	jobDetail, err := h.Details.GetJob(ctx, getUserID(ctx), request.ID)
 	return route.GetJob200JSONResponse(jobDetail), err

@@ -27,10 +27,13 @@ type funding struct {
 	RatedSides         database.TextArray[api.Side]
 }
 
+const jobTotalSQL = `(
+	SELECT sum(paid.amount_kobo - paid.refunded_kobo) FROM escrows AS paid
+	WHERE paid.job_id = jobs.id AND paid.funded_at IS NOT NULL)`
+
 const selectFundingSQL = `
 	SELECT escrows.*, artisan.name AS artisan_name, artisan.phone AS artisan_phone,
-		(SELECT sum(paid.amount_kobo - paid.refunded_kobo) FROM escrows AS paid
-			WHERE paid.job_id = jobs.id AND paid.funded_at IS NOT NULL) AS job_total_kobo,
+		` + jobTotalSQL + ` AS job_total_kobo,
 		quotes.labour_kobo + changes.labour_kobo AS labour_kobo,
 		changes.change_order_count, changes.has_open_change_order, advance_totals.*,
 		(SELECT count(*) FROM visits WHERE job_id = jobs.id) AS visit_count,

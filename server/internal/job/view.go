@@ -42,6 +42,8 @@ type View struct {
 	funding *funding
 }
 
+const isPayableCheckoutSQL = "checkouts.status = 'open' AND checkouts.purpose <> 'supplier_quote' AND checkouts.expires_at > @now"
+
 const selectViewSQL = `
 	SELECT jobs.*, properties.owner_user_id AS owner_id, properties.spending_limit_kobo,
 		(SELECT label FROM units WHERE id = jobs.unit_id) AS unit_label,
@@ -56,8 +58,7 @@ const selectViewSQL = `
 	LEFT JOIN LATERAL (
 		SELECT is_approver FROM property_access WHERE property_id = jobs.property_id AND user_id = @user_id LIMIT 1
 	) AS access ON jobs.artisan_id IS DISTINCT FROM @user_id
-	LEFT JOIN checkouts ON checkouts.parent_id = jobs.id AND checkouts.purpose <> 'supplier_quote'
-		AND checkouts.status = 'open' AND checkouts.expires_at > @now
+	LEFT JOIN checkouts ON checkouts.parent_id = jobs.id AND ` + isPayableCheckoutSQL + `
 	CROSS JOIN LATERAL (
 		SELECT count(*) AS question_count, count(*) - count(answered_at) AS unanswered_question_count
 		FROM questions WHERE job_id = jobs.id

@@ -1,0 +1,88 @@
+package job
+
+import (
+	"context"
+	"time"
+
+	"github.com/google/uuid"
+	"github.com/samber/lo"
+
+	"ulofix/server/api"
+	"ulofix/server/internal/database"
+	"ulofix/server/internal/user"
+)
+
+// sentOffersSQL selects the sent quotes and change order of the enclosing query's row of jobs,
+// given its row of properties. approval_state is View.getApprovalState, for lists.
+const sentOffersSQL = `
+	SELECT offers.*, CASE
+		WHEN properties.owner_user_id IS NULL THEN 'not_required'
+		WHEN paid_kobo + total_kobo > properties.spending_limit_kobo
+			AND approved_by IS DISTINCT FROM properties.owner_user_id THEN 'awaiting_owner'
+		WHEN approved_by IS NULL THEN 'awaiting_approver'
+		ELSE 'approved' END AS approval_state
+	FROM (
+		SELECT id, 'quote' AS kind, artisan_id, total_kobo, approved_by, created_at,
+			jobs.requester_id AS payer_id, 0 AS paid_kobo
+		FROM quotes WHERE job_id = jobs.id AND status = 'sent' AND jobs.status = 'quoted'
+		UNION ALL
+		SELECT id, 'change_order', artisan_id, total_kobo, approved_by, created_at,
+			(SELECT payer_id FROM escrows WHERE id = jobs.escrow_id), ` + jobTotalSQL + `
+		FROM change_orders WHERE job_id = jobs.id AND status = 'sent' AND jobs.escrow_id IS NOT NULL
+	) AS offers`
+
+// selectApprovalsSQL selects what somebody else cannot go ahead with until @user_id approves it.
+// That leaves out an offer whose payer can approve it, and the rivals of an approved quote.
+const selectApprovalsSQL = `
+	SELECT pending.id, pending.kind, pending.amount_kobo, pending.created_at,
+		jobs.id AS job_id, jobs.title AS job_title, jobs.category, jobs.address,
+		(SELECT label FROM units WHERE id = jobs.unit_id) AS unit_label,
+		pending.from_id, (SELECT name FROM users WHERE id = pending.from_id) AS from_name
+	FROM property_access AS access
+	JOIN properties ON properties.id = access.property_id
+	JOIN jobs ON jobs.property_id = access.property_id AND ` + isActiveSQL + `
+	CROSS JOIN LATERAL (
+		SELECT jobs.id, 'issue' AS kind, jobs.requester_id AS from_id, NULL AS amount_kobo, jobs.created_at
+		WHERE jobs.status = 'awaiting_owner_approval'
+		UNION ALL
+		SELECT id, kind, artisan_id, total_kobo, created_at
+		FROM (SELECT *, bool_or(approval_state = 'approved') OVER () AS is_decided FROM (` + sentOffersSQL + `) AS sent) AS offers
+		WHERE NOT is_decided AND access.user_id NOT IN (payer_id, artisan_id) AND CASE approval_state
+			WHEN 'awaiting_owner' THEN access.role = 'owner'
+			WHEN 'awaiting_approver' THEN (
+				SELECT is_approver FROM property_access WHERE property_id = jobs.property_id AND user_id = payer_id
+			) IS NOT TRUE END
+	) AS pending
+	WHERE access.user_id = @user_id AND access.is_approver`
+
+type approvalRow struct {
+	api.Approval
+	FromID uuid.UUID
+}
+
+var approvalKeyset = database.Keyset[approvalRow, time.Time]{
+	KeyColumn:   "created_at",
+	IDColumn:    "id",
+	GetPosition: func(row approvalRow) (time.Time, uuid.UUID) { return row.CreatedAt, row.ID },
+}
+
+// ListApprovals returns the issues, quotes and change orders that await userID, oldest first.
+func (s *Service) ListApprovals(ctx context.Context, userID uuid.UUID, params api.ListApprovalsParams) (api.ApprovalPage, error) {
+	return findApprovals(s.DB.NewSession(ctx), userID, database.NewPageRequest(params.Cursor, params.Limit))
+}
+
+// ListOldestApprovals returns the first limit items of Service.ListApprovals.
+func ListOldestApprovals(session *database.Session, userID uuid.UUID, limit int) ([]api.Approval, error) {
+	page, err := findApprovals(session, userID, database.PageRequest{Limit: limit})
+	return page.Items, err
+}
+
+func findApprovals(session *database.Session, userID uuid.UUID, page database.PageRequest) (api.ApprovalPage, error) {
+	query := session.Table("(?) AS approvals", session.Raw(selectApprovalsSQL, map[string]any{"user_id": userID}))
+	rows, nextCursor, err := database.FindPage(query, page, approvalKeyset)
+	items := lo.Map(rows, func(row approvalRow, _ int) api.Approval {
+		row.FromName = user.NewPerson(row.FromID, row.FromName).Name
+		return row.Approval
+	})
+	return api.ApprovalPage{Items: items, NextCursor: nextCursor}, err
+}

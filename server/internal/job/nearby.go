@@ -1,0 +1,57 @@
+package job
+
+import (
+	"context"
+
+	"github.com/google/uuid"
+	"github.com/samber/lo"
+	"gorm.io/gorm"
+
+	"ulofix/server/api"
+	"ulofix/server/internal/database"
+	"ulofix/server/internal/geo"
+	"ulofix/server/internal/professional"
+)
+
+// ListNearbyJobs returns the open jobs matched to userID, newest first: those in their trades that
+// are within their radius or that invited them. It is empty unless they are a verified artisan.
+func (s *Service) ListNearbyJobs(ctx context.Context, userID uuid.UUID, params api.ListNearbyJobsParams) (api.JobSummaryPage, error) {
+	session := s.DB.NewSession(ctx)
+	profile, isVerified, err := professional.FindVerifiedProfile(session, userID, api.ProfessionalKindArtisan)
+	if !isVerified {
+		return api.JobSummaryPage{Items: []api.JobSummary{}}, err
+	}
+	trades := profile.Trades
+	if params.Category != nil {
+		trades = lo.Intersect(trades, database.TextArray[api.Trade]{*params.Category})
+	}
+
+	// As one OR, the invitations would keep jobs_open_index from filtering by lat and lng.
+	page := database.NewPageRequest(params.Cursor, params.Limit)
+	query := joinSummaries(session, userID,
+		filterByServiceArea(selectQuotablePositions(session, userID, trades, page), profile),
+		selectQuotablePositions(session, userID, trades, page).
+			Where("jobs.id = ANY(ARRAY(SELECT job_id FROM job_invitations WHERE artisan_id = ?))", userID),
+	).Select(publicSummaryColumns + ", jobs.lat, jobs.lng, own_quote.total_kobo AS amount_kobo")
+
+	rows, nextCursor, err := findSummaryRows(query, page)
+	items := lo.Map(rows, func(row summaryRow, _ int) api.JobSummary {
+		row.DistanceKm = new(geo.CalculateApproximateDistanceKm(profile.GetPoint(), geo.Point{Lat: row.Lat, Lng: row.Lng}))
+		return row.toAPI(s.Signer)
+	})
+	return api.JobSummaryPage{Items: items, NextCursor: nextCursor}, err
+}
+
+// selectQuotablePositions leaves out the jobs in which artisanID is on the client's side.
+func selectQuotablePositions(session *database.Session, artisanID uuid.UUID, trades database.TextArray[api.Trade], page database.PageRequest) *gorm.DB {
+	return selectJobPositions(session, api.SideProfessional, page).
+		Where(isOpenSQL+" AND jobs.category = ANY(?) AND jobs.occupant_id IS DISTINCT FROM ?", trades, artisanID).
+		Where("(jobs.property_id IN (SELECT property_id FROM property_access WHERE user_id = ?)) IS NOT TRUE", artisanID)
+}
+
+func filterByServiceArea(query *gorm.DB, profile *professional.Profile) *gorm.DB {
+	box := geo.NewBoundingBox(profile.GetPoint(), float64(profile.RadiusKm))
+	return query.
+		Where("jobs.lat BETWEEN ? AND ? AND jobs.lng BETWEEN ? AND ?", box.MinLat, box.MaxLat, box.MinLng, box.MaxLng).
+		Where("distance_km(?, ?, jobs.lat, jobs.lng) <= ?", profile.Lat, profile.Lng, float64(profile.RadiusKm))
+}
