@@ -20,7 +20,6 @@ var (
 	errWrongStatus    = apperror.NewConflict("wrong_job_status", "That cannot be done at this stage of the job.")
 	errNotCancellable = apperror.NewConflict("job_not_cancellable", "This job can no longer be cancelled. If money is held for it, raise a dispute.")
 	errNotInProgress  = apperror.NewConflict("job_not_in_progress", "Only work in progress can be marked as done. Work starts with a progress photo.")
-	errNotFunded      = apperror.NewConflict("job_not_funded", "This is available once the job is paid for.")
 	errDisputed       = apperror.NewConflict("escrow_disputed", "This job is on hold until the dispute is decided.")
 	errAlreadyRated   = apperror.NewConflict("already_rated", "This job has already been rated.")
 )
@@ -72,7 +71,6 @@ var actionRules = map[api.JobAction]actionRule{
 	},
 	api.JobActionChat: {
 		isPermitted: (*View).canChat,
-		checkState:  (*View).checkFunded,
 	},
 	api.JobActionProposeVisit: {
 		isPermitted:       (*View).isParty,
@@ -127,7 +125,6 @@ var actionRules = map[api.JobAction]actionRule{
 	},
 	api.JobActionViewReceipt: {
 		isPermitted: (*View).canViewReceipt,
-		checkState:  (*View).checkFunded,
 	},
 }
 
@@ -161,13 +158,6 @@ func (v *View) isAllowed(action api.JobAction) bool { return v.authorizeAction(a
 
 func (v *View) listAllowedActions() []api.JobAction {
 	return lo.Filter(jobActions, func(action api.JobAction, _ int) bool { return v.isAllowed(action) })
-}
-
-func (v *View) checkFunded() error {
-	if v.funding == nil {
-		return errNotFunded
-	}
-	return nil
 }
 
 func (v *View) checkNotRated() error {

@@ -83,7 +83,7 @@ func (e *engagement) ListConfirmerIDs(session *database.Session) ([]uuid.UUID, e
 func (e *engagement) GetScope(session *database.Session) (escrow.Scope, error) {
 	scope := escrow.Scope{Description: e.Description, Address: e.Address, PhotoIDs: e.PhotoIDs, Items: []api.QuoteItem{}}
 	if e.UnitID != nil {
-		unit, err := database.GetRow[property.Unit](session.Where("id = ?", e.UnitID), property.ErrNotFound)
+		unit, err := property.GetUnit(session, *e.UnitID)
 		if err != nil {
 			return scope, err
 		}

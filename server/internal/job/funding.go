@@ -23,6 +23,7 @@ type funding struct {
 	ChangeOrderCount   int
 	HasOpenChangeOrder bool
 	VisitCount         int
+	IsThreadMember     bool
 	PayerHasAccess     bool
 	RatedSides         database.TextArray[api.Side]
 }
@@ -40,6 +41,7 @@ const selectFundingSQL = `
 		escrows.payer_id IS NOT DISTINCT FROM jobs.occupant_id OR EXISTS (
 			SELECT FROM property_access WHERE property_id = jobs.property_id AND user_id = escrows.payer_id
 		) AS payer_has_access,
+		EXISTS (SELECT FROM thread_members WHERE thread_id = @escrow_id AND user_id = @user_id) AS is_thread_member,
 		ARRAY(SELECT reviewer_side FROM reviews WHERE escrow_id = escrows.id) AS rated_sides
 	FROM jobs
 	JOIN escrows ON escrows.id = jobs.escrow_id
@@ -55,11 +57,12 @@ const selectFundingSQL = `
 			coalesce(sum(amount_kobo) FILTER (WHERE status <> 'rejected'), 0) AS advanced_kobo
 		FROM advances WHERE job_id = jobs.id
 	) AS advance_totals
-	WHERE jobs.id = ?`
+	WHERE jobs.id = @job_id`
 
 func (v *View) loadFunding(session *database.Session) (err error) {
 	if v.EscrowID != nil {
-		v.funding, err = database.GetRow[funding](session.Raw(selectFundingSQL, v.ID), escrow.ErrNotFound)
+		arguments := map[string]any{"job_id": v.ID, "escrow_id": v.EscrowID, "user_id": v.UserID}
+		v.funding, err = database.GetRow[funding](session.Raw(selectFundingSQL, arguments), escrow.ErrNotFound)
 	}
 	return err
 }

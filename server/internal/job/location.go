@@ -14,7 +14,6 @@ import (
 var (
 	errLocationRequired = apperror.NewInvalidField("location_required", "address", "Choose a property or enter the address.")
 	errPropertyRequired = apperror.NewInvalidField("property_required", "property_id", "Choose the property that this unit is in.")
-	errArchived         = apperror.NewConflict("property_archived", "This property or unit is archived. Restore it to report an issue.")
 )
 
 // resolveLocation sets where the job is and who its occupant is.
@@ -44,7 +43,7 @@ func (j *Job) resolveProperty(tx *database.Session, propertyID uuid.UUID, unitID
 	if err != nil {
 		return err
 	}
-	isArchived := site.ArchivedAt != nil
+	isUnitArchived := false
 	if unitID != nil {
 		unit, err := database.GetRow[property.Unit](tx.Where("id = ? AND property_id = ?", unitID, propertyID), property.ErrNotFound)
 		if err != nil {
@@ -53,15 +52,17 @@ func (j *Job) resolveProperty(tx *database.Session, propertyID uuid.UUID, unitID
 		if j.OccupantID, err = lease.FindCurrentTenantID(tx, unit.ID); err != nil {
 			return err
 		}
-		isArchived = isArchived || unit.ArchivedAt != nil
+		isUnitArchived = unit.ArchivedAt != nil
 	}
 
 	isTenant := isSameID(j.OccupantID, j.RequesterID)
 	switch {
 	case !hasAccess && !isTenant:
 		return property.ErrNotFound
-	case isArchived:
-		return errArchived
+	case site.ArchivedAt != nil:
+		return property.ErrArchived
+	case isUnitArchived:
+		return property.ErrUnitArchived
 	case isTenant && !access.IsApprover:
 		j.Status = api.JobStatusAwaitingOwnerApproval
 	}

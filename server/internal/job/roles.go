@@ -21,7 +21,7 @@ func (v *View) isHiredArtisan() bool { return isSameID(v.ArtisanID, v.UserID) }
 
 func (v *View) isParty() bool { return v.isClientSide() || v.isHiredArtisan() }
 
-func (v *View) isOccupant() bool { return isSameID(v.OccupantID, v.UserID) }
+func (v *View) isOccupant() bool { return isSameID(v.OccupantID, v.UserID) && !v.isHiredArtisan() }
 
 func (v *View) isOwner() bool { return v.IsApprover && isSameID(v.OwnerID, v.UserID) }
 
@@ -61,9 +61,11 @@ func (v *View) canConfirm() bool {
 
 func (v *View) canRate() bool { return v.canConfirm() || v.isRequester() || v.isHiredArtisan() }
 
-func (v *View) canChat() bool { return v.HasPropertyAccess || v.isRequester() || v.isHiredArtisan() }
+func (v *View) canChat() bool { return v.funding != nil && v.funding.IsThreadMember }
 
-func (v *View) canViewReceipt() bool { return v.HasPropertyAccess || v.isPayer() || v.isHiredArtisan() }
+func (v *View) canViewReceipt() bool {
+	return v.funding != nil && (v.HasPropertyAccess || v.isPayer() || v.isHiredArtisan())
+}
 
 // canPay names only the payer once the job is funded, because a change order pays into their escrow.
 func (v *View) canPay() bool { return lo.Ternary(v.funding == nil, v.canHire(), v.isPayer()) }
