@@ -1,0 +1,14 @@
+import { Row, StatusPill } from '../../components';
+import { describeJobStatus, isFinished } from './jobStatus';
+
+/** The status of a `JobSummary`, and its urgency while that still matters. */
+export function JobPills({ job }) {
+  return (
+    <Row isWrapping isFlexible gap="xs">
+      <StatusPill {...describeJobStatus(job)} />
+      {job.urgency === 'urgent' && !isFinished(job) && (
+        <StatusPill label="Urgent" tone="danger" icon="lightning-bolt" />
+      )}
+    </Row>
+  );
+}
