@@ -4,6 +4,8 @@ import { useHome } from '../../api/home';
 import { useActiveRole } from '../../auth/SessionContext';
 import { QueryContent, Screen, Section } from '../../components';
 import { PendingDeletionNotice } from '../account/PendingDeletionNotice';
+import { ApprovalCard } from '../jobs/ApprovalCard';
+import { JobCard } from '../jobs/JobCard';
 import { TenancyCard } from '../leases/TenancyCard';
 import { InvitationCard } from '../team/InvitationCard';
 import { EscrowExplainer } from './EscrowExplainer';
@@ -34,6 +36,11 @@ function PrioritySections({ home }) {
           <InvitationCard key={invitation.id} invitation={invitation} />
         ))}
       </CardSection>
+      <CardSection title="Waiting for your approval" routeName="Approvals">
+        {home.approvals.map(approval => (
+          <ApprovalCard key={approval.id} approval={approval} />
+        ))}
+      </CardSection>
       <TaskSection tasks={home.tasks} />
       {home.portfolio && <PortfolioSection summary={home.portfolio} />}
       <CardSection title="Your home">
@@ -49,6 +56,11 @@ function ActivitySections({ home }) {
   return (
     <>
       <VisitSection visits={home.upcoming_visits} />
+      <CardSection title="Active jobs" routeName="JobsTab">
+        {home.active_jobs.map(job => (
+          <JobCard key={job.id} job={job} />
+        ))}
+      </CardSection>
       {home.active_jobs.length === 0 && <EscrowExplainer />}
     </>
   );
