@@ -1,1 +1,10 @@
-export const stackRoutes = [];
+import { NotificationsScreen } from './NotificationsScreen';
+
+export const stackRoutes = [
+  {
+    name: 'Notifications',
+    component: NotificationsScreen,
+    title: 'Notifications',
+    path: 'notifications',
+  },
+];
