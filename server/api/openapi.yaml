@@ -4794,7 +4794,7 @@ components:
         landlord_name: { type: string }
         tenant_user_id: { type: string, format: uuid }
         tenant: { $ref: '#/components/schemas/Contact' }
-        invite_email: { type: string }
+        invite_email: { type: string, description: Empty for a tenant who was not invited. }
         invitation_id:
           type: string
           format: uuid
@@ -4814,6 +4814,13 @@ components:
           type: boolean
           description: The invitation was revoked, or the lease was ended before it began. It owes nothing.
         invitation_status: { $ref: '#/components/schemas/InvitationStatus' }
+        offplatform_tenant_name:
+          type: string
+          description: What the landlord calls a tenant who has not accepted.
+        landlord_contact:
+          allOf:
+            - { $ref: '#/components/schemas/Contact' }
+          description: The hired manager, or else the owner.
 
     LeaseDetail:
       type: object
@@ -4825,11 +4832,16 @@ components:
 
     CreateLeaseRequest:
       type: object
+      description: Give `invite_email`, `offplatform_tenant_name` or both.
       additionalProperties: false
-      required: [invite_email, rent_kobo, rent_cycle, start_date, end_date]
+      required: [rent_kobo, rent_cycle, start_date, end_date]
       properties:
         id: { type: string, format: uuid }
-        invite_email: { $ref: '#/components/schemas/Email' }
+        invite_email:
+          allOf:
+            - { $ref: '#/components/schemas/Email' }
+          x-go-type-skip-optional-pointer: true
+        offplatform_tenant_name: { type: string, maxLength: 120 }
         rent_kobo: { $ref: '#/components/schemas/PriceKobo' }
         rent_cycle: { $ref: '#/components/schemas/RentCycle' }
         start_date: { $ref: '#/components/schemas/Date' }
@@ -4894,6 +4906,7 @@ components:
         rent_cycle: { $ref: '#/components/schemas/RentCycle' }
         start_date: { $ref: '#/components/schemas/Date' }
         end_date: { $ref: '#/components/schemas/Date' }
+        offplatform_tenant_name: { type: string, maxLength: 120 }
 
     OrgRole:
       type: string
