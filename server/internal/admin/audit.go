@@ -17,8 +17,8 @@ import (
 // Action names a kind of decision in the audit log.
 type Action string
 
-// The subject is the user for a verification, the escrow for an advance, a dispute or a release,
-// and otherwise the bank credit or the payout.
+// The subject is the user for a verification, the job for an advance, the escrow for a dispute
+// or a release, and otherwise the bank credit or the payout.
 const (
 	ActionVerifyProfessional Action = "verify_professional"
 	ActionRejectProfessional Action = "reject_professional"

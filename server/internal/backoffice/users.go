@@ -43,6 +43,14 @@ func (r UserRow) toUserRecord() api.UserRecord {
 	}
 }
 
+func getUserRecord(session *database.Session, userID uuid.UUID) (api.UserRecord, error) {
+	row, err := database.GetRow[UserRow](session.Table("users").Select(userRecordColumns).Where("id = ?", userID), user.ErrNotFound)
+	if err != nil {
+		return api.UserRecord{}, err
+	}
+	return row.toUserRecord(), nil
+}
+
 // buildUserPattern returns the pattern for userSearchText. A phone number matches in any notation.
 func buildUserPattern(search string) string {
 	if phone, err := user.NormalizePhone("search", search); err == nil {

@@ -11,6 +11,8 @@ import (
 	"ulofix/server/api"
 	"ulofix/server/internal/admin"
 	"ulofix/server/internal/database"
+	"ulofix/server/internal/job"
+	"ulofix/server/internal/order"
 	"ulofix/server/internal/professional"
 )
 
@@ -45,6 +47,30 @@ func (s *Service) VerifyProfessional(ctx context.Context, adminID, userID uuid.U
 			return api.VerificationCase{}, err
 		}
 		return s.recordVerificationDecision(tx, adminID, admin.ActionVerifyProfessional, userID, kind)
+	})
+}
+
+// RejectProfessional rejects a pending verification. The professional sees reason and may resubmit.
+func (s *Service) RejectProfessional(ctx context.Context, adminID, userID uuid.UUID, kind api.ProfessionalKind, reason string) (api.VerificationCase, error) {
+	return database.RunCommand(ctx, s.DB, func(tx *database.Session) (api.VerificationCase, error) {
+		if err := professional.ApplyDecision(tx, userID, kind, professional.DecisionReject, reason); err != nil {
+			return api.VerificationCase{}, err
+		}
+		return s.recordVerificationDecision(tx, adminID, admin.ActionRejectProfessional, userID, kind)
+	})
+}
+
+// RevokeProfessional ends a verification, withdraws the sent quotes and closes their checkouts. Funded work continues.
+func (s *Service) RevokeProfessional(ctx context.Context, adminID, userID uuid.UUID, kind api.ProfessionalKind, reason string) (api.VerificationCase, error) {
+	withdrawQuotes := lo.Ternary(kind == api.ProfessionalKindArtisan, job.WithdrawArtisanQuotes, order.WithdrawSupplierQuotes)
+	return database.RunCommand(ctx, s.DB, func(tx *database.Session) (api.VerificationCase, error) {
+		if err := professional.ApplyDecision(tx, userID, kind, professional.DecisionRevoke, reason); err != nil {
+			return api.VerificationCase{}, err
+		}
+		if err := withdrawQuotes(tx, userID); err != nil {
+			return api.VerificationCase{}, err
+		}
+		return s.recordVerificationDecision(tx, adminID, admin.ActionRevokeProfessional, userID, kind)
 	})
 }
 

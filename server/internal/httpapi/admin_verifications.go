@@ -15,3 +15,13 @@ func (h *Handler) VerifyProfessional(ctx context.Context, request route.VerifyPr
 	decided, err := h.BackOffice.VerifyProfessional(ctx, getAdminID(ctx), request.UserID, request.Kind)
 	return route.VerifyProfessional200JSONResponse(decided), err
 }
+
+func (h *Handler) RejectProfessional(ctx context.Context, request route.RejectProfessionalRequestObject) (route.RejectProfessionalResponseObject, error) {
+	decided, err := h.BackOffice.RejectProfessional(ctx, getAdminID(ctx), request.UserID, request.Kind, request.Body.Reason)
+	return route.RejectProfessional200JSONResponse(decided), err
+}
+
+func (h *Handler) RevokeProfessional(ctx context.Context, request route.RevokeProfessionalRequestObject) (route.RevokeProfessionalResponseObject, error) {
+	decided, err := h.BackOffice.RevokeProfessional(ctx, getAdminID(ctx), request.UserID, request.Kind, request.Body.Reason)
+	return route.RevokeProfessional200JSONResponse(decided), err
+}

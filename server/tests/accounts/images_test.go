@@ -3,7 +3,6 @@ package accounts_test
 import (
 	"bytes"
 	"encoding/base64"
-	"encoding/binary"
 	"image"
 	"image/gif"
 	"image/jpeg"
@@ -49,16 +48,6 @@ func encodeTransparentPNG(t *testing.T) []byte {
 	var content bytes.Buffer
 	require.NoError(t, png.Encode(&content, image.NewNRGBA(image.Rect(0, 0, 8, 8))))
 	return content.Bytes()
-}
-
-// buildJPEGHeader returns a small file whose frame header has frameMarker and declares width and height.
-func buildJPEGHeader(frameMarker byte, width, height uint16) []byte {
-	content := testimage.NewNoiseJPEG(8, 8, 50)
-	frame := content[bytes.Index(content, []byte{0xFF, 0xC0}):]
-	frame[1] = frameMarker
-	binary.BigEndian.PutUint16(frame[5:], height)
-	binary.BigEndian.PutUint16(frame[7:], width)
-	return content
 }
 
 // findDarkSide returns the edge of decoded that the dark half of testimage.NewNoiseJPEG is on.
@@ -149,9 +138,9 @@ func TestUploadRejectsImageThatIsTooCostlyToDecode(t *testing.T) {
 	t.Parallel()
 	server := testserver.New(t)
 	contentByName := map[string][]byte{
-		"64 megapixels":             buildJPEGHeader(0xC0, 8000, 8000),
-		"24 megapixels progressive": buildJPEGHeader(0xC2, 6000, 4000),
-		"20,000 pixels wide":        buildJPEGHeader(0xC0, 20000, 8),
+		"64 megapixels":             testimage.NewFlatJPEG(8000, 8000),
+		"24 megapixels progressive": testimage.MarkProgressive(testimage.NewFlatJPEG(6000, 4000)),
+		"20,000 pixels wide":        testimage.NewFlatJPEG(20000, 8),
 	}
 
 	for name, content := range contentByName {

@@ -90,19 +90,25 @@ func (s *Server) signInAdminByEmail(t testing.TB, email string) *Client {
 func (s *Server) CreateUnverifiedProfessional(t testing.TB, kind api.ProfessionalKind) *User {
 	t.Helper()
 	account := s.CreateUser(t, api.Role(kind))
+	account.SubmitProfile(t, kind)
+	return account
+}
+
+// SubmitProfile requests verification as a plumber or a supplier in Yaba with a 10 km radius.
+func (u *User) SubmitProfile(t testing.TB, kind api.ProfessionalKind) {
+	t.Helper()
 	request := api.SaveProfessionalProfileRequest{
 		Lat:         YabaLat,
 		Lng:         YabaLng,
 		RadiusKm:    10,
-		DocumentIDs: &[]uuid.UUID{account.UploadImage(t, api.MediaPurposeIDDocument).ID},
+		DocumentIDs: &[]uuid.UUID{u.UploadImage(t, api.MediaPurposeIDDocument).ID},
 	}
 	if kind == api.ProfessionalKindArtisan {
 		request.Trades = &[]api.Trade{api.TradePlumbing}
 	} else {
-		request.BusinessName = new(account.Name + " Building Supplies")
+		request.BusinessName = new(u.Name + " Building Supplies")
 	}
-	account.Put(t, fmt.Sprintf("/me/professional-profiles/%s", kind), request).RequireSuccess(t)
-	return account
+	u.Put(t, fmt.Sprintf("/me/professional-profiles/%s", kind), request).RequireSuccess(t)
 }
 
 // CreateArtisan returns a verified plumber in Yaba.

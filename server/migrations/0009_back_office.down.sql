@@ -1,0 +1,3 @@
+DROP INDEX orders_search_index, jobs_search_index, suppliers_search_index, users_search_index,
+    ledger_accounts_funded_index;
+DROP TABLE ledger_audits, bank_payouts, bank_credits, bank_charges;
