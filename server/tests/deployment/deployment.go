@@ -43,7 +43,6 @@ func NewOnDatabase(t testing.TB, databaseURL string) *Deployment {
 		"REDIS_URL":                devdatabase.GetRedisURL(),
 		"REDIS_NAMESPACE":          "test-" + rand.Text(),
 		"PORT":                     "0",
-		"METRICS_ADDRESS":          "127.0.0.1:0",
 		"PUBLIC_URL":               "http://127.0.0.1",
 		"TOKEN_SECRET":             rand.Text() + rand.Text(),
 		"MEDIA_URL_SECRET":         rand.Text() + rand.Text(),
