@@ -1,0 +1,19 @@
+import { useAdminList, useDecision } from './queries';
+
+/** @typedef {import('./schema').components['schemas']} Schemas */
+
+/** @returns {import('@tanstack/react-query').UseInfiniteQueryResult<Schemas['VerificationCase'][]>} */
+export function useVerificationCases(query) {
+  return useAdminList('/admin/professionals', { query });
+}
+
+/**
+ * @param {Schemas['VerificationCase']} verificationCase
+ * @param {'verify' | 'reject' | 'revoke'} decision
+ */
+export function useVerificationDecision({ user, profile }, decision) {
+  return useDecision(`/admin/professionals/{user_id}/{kind}/${decision}`, {
+    user_id: user.id,
+    kind: profile.kind,
+  });
+}
