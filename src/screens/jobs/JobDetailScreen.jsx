@@ -1,0 +1,93 @@
+import { useJob } from '../../api/jobs';
+import { IconButton, QueryScreen, Section } from '../../components';
+import { OrderCard } from '../orders/OrderCard';
+import { EscrowCard } from '../payments/EscrowCard';
+import { ReviewCard } from '../professionals/ReviewCard';
+import { ChangeOrderCard } from '../quotes/ChangeOrderCard';
+import { QuoteSection } from '../quotes/QuoteSection';
+import { QueuedDraftsNotice } from '../reporting/QueuedDraftsNotice';
+import { ContactSection } from './detail/ContactSection';
+import { IssueSection } from './detail/IssueSection';
+import { findOpenChangeOrder, isAllowed } from './detail/jobFacts';
+import { renderJobFooter } from './detail/JobFooter';
+import { JobHeader } from './detail/JobHeader';
+import { ExitActions, WorkActions } from './detail/JobMenus';
+import { PriceSection } from './detail/PriceSection';
+import { QuestionSection } from './detail/QuestionSection';
+import { StatusNotice } from './detail/StatusNotice';
+import { TimelineSection } from './detail/TimelineSection';
+import { VisitSection } from './detail/VisitSection';
+
+export function JobDetailScreen({ route, navigation }) {
+  const query = useJob(route.params.jobId);
+  const chatButton = query.data && isAllowed(query.data, 'chat') && (
+    <IconButton
+      icon="message-text-outline"
+      label="Open chat"
+      onPress={() => navigation.navigate('Chat', { threadId: query.data.thread_id })}
+    />
+  );
+  return (
+    <QueryScreen query={query} headerRight={chatButton} renderFooter={renderJobFooter}>
+      {job => (
+        <>
+          <JobHeader job={job} />
+          <QueuedDraftsNotice jobId={job.id} />
+          {job.escrow && (
+            <EscrowCard escrow={job.escrow} canViewReceipt={isAllowed(job, 'view_receipt')} />
+          )}
+          <StatusNotice job={job} />
+          {job.accepted_quote_id ? <FundedSections job={job} /> : <UnfundedSections job={job} />}
+          <ExitActions job={job} />
+        </>
+      )}
+    </QueryScreen>
+  );
+}
+
+function UnfundedSections({ job }) {
+  // A question that waits for the viewer comes before the issue that they wrote themselves.
+  const hasOpenQuestion = isAllowed(job, 'answer_question');
+  return (
+    <>
+      {hasOpenQuestion && <QuestionSection job={job} />}
+      <QuoteSection job={job} />
+      <IssueSection job={job} />
+      {!hasOpenQuestion && <QuestionSection job={job} />}
+      <ContactSection job={job} />
+      <TimelineSection job={job} />
+    </>
+  );
+}
+
+function FundedSections({ job }) {
+  const changeOrder = findOpenChangeOrder(job);
+  return (
+    <>
+      {changeOrder && (
+        <Section title="Extra work proposed">
+          <ChangeOrderCard key={changeOrder.id} changeOrder={changeOrder} job={job} />
+        </Section>
+      )}
+      <VisitSection job={job} />
+      <ContactSection job={job} />
+      <WorkActions job={job} />
+      {job.supplier_order && (
+        <Section title="Materials order">
+          <OrderCard order={job.supplier_order} />
+        </Section>
+      )}
+      {job.reviews.length > 0 && (
+        <Section title="Ratings">
+          {job.reviews.map(review => (
+            <ReviewCard key={review.id} review={review} />
+          ))}
+        </Section>
+      )}
+      <TimelineSection job={job} />
+      <PriceSection job={job} />
+      <IssueSection job={job} />
+      <QuestionSection job={job} />
+    </>
+  );
+}

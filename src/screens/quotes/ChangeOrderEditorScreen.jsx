@@ -1,0 +1,44 @@
+import { z } from 'zod';
+
+import { useCreateChangeOrder } from '../../api/jobs';
+import { FormScreen, Notice, PhotoField, TextField, useZodForm } from '../../components';
+import { useStableId } from '../../hooks/useStableId';
+import { createPhotoIdsSchema, createTextSchema } from '../../utils/schemas';
+import { createEmptyLine, lineItemsSchema } from './lineItems';
+import { LineItemsField } from './LineItemsField';
+import { RunningTotal } from './RunningTotal';
+
+const schema = z.object({
+  reason: createTextSchema('Say why the extra work is needed.', 1000),
+  photo_id: createPhotoIdsSchema({ minMessage: 'Add a photo that shows why.' }).transform(
+    ([photoId]) => photoId,
+  ),
+  items: lineItemsSchema,
+});
+
+export function ChangeOrderEditorScreen({ route, navigation }) {
+  const { jobId } = route.params;
+  const id = useStableId();
+  const createChangeOrder = useCreateChangeOrder(jobId);
+  const form = useZodForm(schema, { reason: '', photo_id: [], items: [createEmptyLine('labour')] });
+  return (
+    <FormScreen
+      form={form}
+      submitLabel="Send change order"
+      successMessage="Your change order was sent."
+      onSubmit={values => createChangeOrder.mutateAsync({ id, ...values })}
+      onSuccess={() => navigation.popTo('JobDetail', { jobId })}
+      footer={<RunningTotal />}
+    >
+      <Notice tone="escrow" message="Start the extra work only once it is paid into escrow." />
+      <TextField
+        name="reason"
+        label="Why is it needed?"
+        placeholder="What did you find?"
+        multiline
+      />
+      <PhotoField name="photo_id" label="Photo" />
+      <LineItemsField />
+    </FormScreen>
+  );
+}
