@@ -41,7 +41,7 @@ function listWorkLinks(job) {
       icon: 'playlist-plus',
       tone: 'primary',
       title: 'Propose extra work',
-      subtitle: 'Send a change order',
+      subtitle: 'Add to the price with a change order',
       routeName: 'ChangeOrderEditor',
     },
     isAllowed(job, 'post_progress') && {
