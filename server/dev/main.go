@@ -27,17 +27,23 @@ import (
 
 const maxDatabaseConnections = 16
 
+type flagValues struct {
+	shouldSeed, isEphemeral, usesBankTransfer bool
+}
+
 func main() {
-	shouldSeed := flag.Bool("seed", true, "add the sample data if it is absent")
-	isEphemeral := flag.Bool("ephemeral", false, "use a new database and media directory, and remove them on exit")
+	var flags flagValues
+	flag.BoolVar(&flags.shouldSeed, "seed", true, "add the sample data if it is absent")
+	flag.BoolVar(&flags.isEphemeral, "ephemeral", false, "use a new database and media directory, and remove them on exit")
+	flag.BoolVar(&flags.usesBankTransfer, "bank-transfer", false, "use the production gateway; implies -seed=false")
 	flag.Parse()
-	if err := run(*shouldSeed, *isEphemeral); err != nil {
+	if err := run(flags); err != nil {
 		fmt.Fprintln(os.Stderr, err)
 		os.Exit(1)
 	}
 }
 
-func run(shouldSeed, isEphemeral bool) error {
+func run(flags flagValues) error {
 	ctx, stop := signal.NotifyContext(context.Background(), os.Interrupt, syscall.SIGTERM)
 	defer stop()
 
@@ -45,22 +51,22 @@ func run(shouldSeed, isEphemeral bool) error {
 	if err != nil {
 		return err
 	}
-	if isEphemeral {
+	if flags.isEphemeral {
 		address = address.WithName(address.GetName() + "_" + strings.ToLower(rand.Text()[:8]))
 	}
 	if err := address.CreateIfAbsent(ctx); err != nil {
 		return err
 	}
 
-	err = runServer(ctx, address, shouldSeed)
-	if isEphemeral {
+	err = runServer(ctx, address, flags)
+	if flags.isEphemeral {
 		return errors.Join(err, address.DropIfPresent(context.Background()), os.RemoveAll(getMediaDirectory(address)))
 	}
 	return err
 }
 
-func runServer(ctx context.Context, address devdatabase.Address, shouldSeed bool) error {
-	server, err := createServer(address)
+func runServer(ctx context.Context, address devdatabase.Address, flags flagValues) error {
+	server, err := createServer(address, flags.usesBankTransfer)
 	if err != nil {
 		return err
 	}
@@ -68,10 +74,12 @@ func runServer(ctx context.Context, address devdatabase.Address, shouldSeed bool
 	if err := server.Redis.Ping(ctx).Err(); err != nil {
 		return fmt.Errorf("the Redis server is unreachable at %s; start it or set REDIS_URL: %w", server.Redis.Options().Addr, err)
 	}
-	if _, err := server.OpenAdminSession(ctx, devserver.AdminEmail); err != nil {
-		return err
+	for _, email := range []string{devserver.AdminEmail, devserver.SecondAdminEmail} {
+		if _, err := server.OpenAdminSession(ctx, email); err != nil {
+			return err
+		}
 	}
-	if shouldSeed {
+	if flags.shouldSeed && !flags.usesBankTransfer {
 		// Ctrl-C must not leave half of the sample data behind.
 		seed.SeedIfEmpty(context.WithoutCancel(ctx), server)
 	}
@@ -83,7 +91,7 @@ func runServer(ctx context.Context, address devdatabase.Address, shouldSeed bool
 	return group.Wait()
 }
 
-func createServer(address devdatabase.Address) (*devserver.Server, error) {
+func createServer(address devdatabase.Address, usesBankTransfer bool) (*devserver.Server, error) {
 	port, err := strconv.Atoi(cmp.Or(os.Getenv("PORT"), "4000"))
 	if err != nil {
 		return nil, fmt.Errorf("parse PORT: %w", err)
@@ -92,12 +100,13 @@ func createServer(address devdatabase.Address) (*devserver.Server, error) {
 		return nil, err
 	}
 	return devserver.New(devserver.Options{
-		Database:       config.Database{URL: address.String(), MaxConnections: maxDatabaseConnections},
-		RedisURL:       devdatabase.GetRedisURL(),
-		RedisNamespace: address.GetName(),
-		Port:           port,
-		MediaDirectory: getMediaDirectory(address),
-		OnEmail:        printEmail,
+		Database:         config.Database{URL: address.String(), MaxConnections: maxDatabaseConnections},
+		RedisURL:         devdatabase.GetRedisURL(),
+		RedisNamespace:   address.GetName(),
+		Port:             port,
+		MediaDirectory:   getMediaDirectory(address),
+		OnEmail:          printEmail,
+		UsesBankTransfer: usesBankTransfer,
 	})
 }
 

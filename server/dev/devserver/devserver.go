@@ -17,6 +17,7 @@ import (
 	"ulofix/server/internal/app"
 	"ulofix/server/internal/config"
 	"ulofix/server/internal/database"
+	"ulofix/server/internal/payment/banktransfer"
 )
 
 // Options are the settings that differ between dev servers.
@@ -29,6 +30,8 @@ type Options struct {
 	Port           int
 	MediaDirectory string
 	OnEmail        func(smtpsink.Email)
+	// UsesBankTransfer takes payments with the production gateway instead of the fake.
+	UsesBankTransfer bool
 }
 
 // Server is an App with its stand-ins. It listens on loopback only.
@@ -66,6 +69,10 @@ func New(options Options) (*Server, error) {
 		return nil, err
 	}
 	dependencies := app.Dependencies{Gateway: server.Gateway, PushSender: server.Push, Clock: server.Clock}
+	if options.UsesBankTransfer {
+		account := banktransfer.Account{BankName: "Test Bank", Name: "Ulofix Escrow", Number: "0001112223"}
+		dependencies.Gateway = &banktransfer.Gateway{DB: server.DB, Account: account}
+	}
 	if server.App, err = app.New(server.DB, server.buildConfig(options), dependencies); err != nil {
 		return nil, err
 	}
