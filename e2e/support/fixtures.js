@@ -25,9 +25,11 @@ async function buildLocalStorage(apiUrl, account) {
 
 export const test = base.extend({
   isSeeded: [false, { scope: 'worker', option: true }],
+  usesBankTransfer: [false, { scope: 'worker', option: true }],
 
   apiUrl: [
-    async ({ isSeeded }, provide) => provideUrl(await startDevServer({ isSeeded }), provide),
+    async ({ isSeeded, usesBankTransfer }, provide) =>
+      provideUrl(await startDevServer({ isSeeded, usesBankTransfer }), provide),
     { scope: 'worker', timeout: 120_000 },
   ],
 

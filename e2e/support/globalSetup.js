@@ -1,6 +1,7 @@
 import { execFile } from 'node:child_process';
 import { promisify } from 'node:util';
 
+import { BACK_OFFICE_CONFIG } from './backOfficeConfig';
 import { DEV_SERVER_BINARY, PREVIEW_CONFIG, SERVER_DIRECTORY } from './paths';
 
 /** Builds once what every worker then runs. */
@@ -11,5 +12,6 @@ export default async function buildArtifacts() {
       cwd: SERVER_DIRECTORY,
     }),
     build(PREVIEW_CONFIG),
+    build(BACK_OFFICE_CONFIG),
   ]);
 }

@@ -5,8 +5,13 @@ import { createInterface } from 'node:readline';
 import { DEV_SERVER_BINARY, SERVER_DIRECTORY } from './paths';
 
 /** Starts a dev server on a free port, with a database of its own that is dropped when it stops. */
-export async function startDevServer({ isSeeded }) {
-  const child = spawn(DEV_SERVER_BINARY, [`-seed=${isSeeded}`, '-ephemeral'], {
+export async function startDevServer({ isSeeded, usesBankTransfer }) {
+  const flags = [
+    '-ephemeral',
+    `-seed=${isSeeded}`,
+    ...(usesBankTransfer ? ['-bank-transfer'] : []),
+  ];
+  const child = spawn(DEV_SERVER_BINARY, flags, {
     cwd: SERVER_DIRECTORY,
     env: { ...process.env, PORT: '0' },
     stdio: ['ignore', 'pipe', 'inherit'],
