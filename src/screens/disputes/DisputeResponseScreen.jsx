@@ -8,10 +8,10 @@ import { EvidenceField, evidenceSchema, statementTextSchema } from './EvidenceFi
 const schema = z.object({ text: statementTextSchema, evidence_ids: evidenceSchema });
 
 export function DisputeResponseScreen({ route, navigation }) {
-  const { disputeId, initialValues = { text: '', evidence_ids: [] } } = route.params;
+  const { disputeId } = route.params;
   const id = useStableId();
   const createStatement = useCreateDisputeStatement(disputeId);
-  const form = useZodForm(schema, initialValues);
+  const form = useZodForm(schema, { text: '', evidence_ids: [] });
 
   return (
     <FormScreen
@@ -19,7 +19,7 @@ export function DisputeResponseScreen({ route, navigation }) {
       submitLabel="Send response"
       onSubmit={values => createStatement.mutateAsync({ id, ...values })}
       successMessage="Response sent."
-      onSuccess={() => navigation.popTo('DisputeDetail', { disputeId })}
+      onSuccess={() => navigation.goBack()}
     >
       <TextField
         name="text"

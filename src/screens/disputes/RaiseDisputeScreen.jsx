@@ -1,9 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import { z } from 'zod';
 
-import { useCreateDispute } from '../../api/disputes';
+import { useCreateDispute, useCreateDisputeStatement } from '../../api/disputes';
 import { useEscrow } from '../../api/escrows';
 import { FormScreen, Notice, QueryGate, TextField, useZodForm } from '../../components';
+import { useStableId } from '../../hooks/useStableId';
 import { formatNaira } from '../../utils/money';
 import { EvidenceField, evidenceSchema, statementTextSchema } from './EvidenceField';
 
@@ -16,39 +17,17 @@ export function RaiseDisputeScreen({ route }) {
 
 function DisputeForm({ escrow }) {
   const navigation = useNavigation();
-  const createDispute = useCreateDispute(escrow.id);
   const form = useZodForm(schema, { reason: '', evidence_ids: [] });
-
-  // The other side can raise a dispute while this form is open. What was typed becomes the response.
-  function continueAsResponse() {
-    const { reason, evidence_ids } = form.getValues();
-    navigation.navigate('DisputeResponse', {
-      disputeId: escrow.dispute_id,
-      initialValues: { text: reason, evidence_ids },
-    });
-    form.reset();
-  }
-
+  const submitProps = useSubmitProps(escrow);
   return (
     <FormScreen
       form={form}
       subtitle={escrow.title}
-      submitLabel="Send dispute"
-      isSubmitDisabled={Boolean(escrow.dispute_id)}
-      getConfirmation={() => ({
-        title: 'Freeze this payment?',
-        amountKobo: escrow.balance_kobo,
-        recipientPrefix: 'held in escrow for',
-        recipientName: escrow.payee.name,
-        message: 'A dispute cannot be withdrawn. Ulofix decides who gets the money.',
-        confirmLabel: 'Freeze payment',
-        isDestructive: true,
-      })}
-      onSubmit={createDispute.mutateAsync}
       onSuccess={dispute => navigation.replace('DisputeDetail', { disputeId: dispute.id })}
+      {...submitProps}
     >
       {escrow.dispute_id ? (
-        <ExistingDisputeNotice disputeId={escrow.dispute_id} onRespond={continueAsResponse} />
+        <ExistingDisputeNotice disputeId={escrow.dispute_id} />
       ) : (
         <Notice
           tone="escrow"
@@ -68,19 +47,42 @@ function DisputeForm({ escrow }) {
   );
 }
 
-function ExistingDisputeNotice({ disputeId, onRespond }) {
+/** The other side can raise a dispute while the form is open. What was typed then becomes a response. */
+function useSubmitProps(escrow) {
+  const statementId = useStableId();
+  const createDispute = useCreateDispute(escrow.id);
+  const createStatement = useCreateDisputeStatement(escrow.dispute_id);
+
+  if (escrow.dispute_id) {
+    return {
+      submitLabel: 'Send as a response',
+      onSubmit: ({ reason, evidence_ids }) =>
+        createStatement.mutateAsync({ id: statementId, text: reason, evidence_ids }),
+    };
+  }
+  return {
+    submitLabel: 'Send dispute',
+    onSubmit: createDispute.mutateAsync,
+    getConfirmation: () => ({
+      title: 'Freeze this payment?',
+      amountKobo: escrow.balance_kobo,
+      recipientPrefix: 'held in escrow for',
+      recipientName: escrow.payee.name,
+      message: 'A dispute cannot be withdrawn. Ulofix decides who gets the money.',
+      confirmLabel: 'Freeze payment',
+      isDestructive: true,
+    }),
+  };
+}
+
+function ExistingDisputeNotice({ disputeId }) {
   const navigation = useNavigation();
+  const openDispute = () => navigation.navigate('DisputeDetail', { disputeId });
   return (
     <Notice
       tone="warning"
-      title="This payment is already in dispute"
-      actions={[
-        {
-          label: 'View dispute',
-          onPress: () => navigation.navigate('DisputeDetail', { disputeId }),
-        },
-        { label: 'Send as a response', onPress: onRespond },
-      ]}
+      title="A dispute is already open"
+      actions={[{ label: 'View dispute', onPress: openDispute }]}
     />
   );
 }
