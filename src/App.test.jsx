@@ -54,3 +54,15 @@ test('the active role survives a restart', async () => {
 
   expect(await screen.findByRole('radio', { name: 'Landlord' })).toBeChecked();
 });
+
+test('adding a professional role opens its setup', async () => {
+  await renderApp({
+    link: 'ulofix://add-role',
+    responses: { ...responses, 'POST /me/roles': buildUser({ roles: ['client', 'supplier'] }) },
+  });
+
+  await pressControl('radio', 'Supplier');
+  await pressButton('Add role');
+
+  expect(await screen.findByLabelText('Business name')).toBeOnTheScreen();
+});

@@ -23,9 +23,11 @@ export function ListRow({
     <Container onPress={onPress && (() => onPress())} style={styles.row} {...props}>
       {icon ? <IconTile icon={icon} tone={tone} /> : leading}
       <Column gap="none" isFlexible>
-        <AppText variant="bodyStrong" numberOfLines={2}>
-          {title}
-        </AppText>
+        {Boolean(title) && (
+          <AppText variant="bodyStrong" numberOfLines={2}>
+            {title}
+          </AppText>
+        )}
         {Boolean(subtitle) && <AppText variant="caption">{subtitle}</AppText>}
         {children}
       </Column>

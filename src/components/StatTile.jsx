@@ -32,5 +32,5 @@ export function StatTile({ label, value, amountKobo, icon, tone = 'primary', onP
 }
 
 const styles = StyleSheet.create({
-  tile: { flexGrow: 1, minWidth: '48%', padding: spacing.md },
+  tile: { flexGrow: 1, minWidth: '48.5%', padding: spacing.md },
 });

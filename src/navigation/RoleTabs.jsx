@@ -34,18 +34,15 @@ export function RoleTabs() {
         tabBarStyle: { height: TAB_BAR_HEIGHT + insets.bottom },
       }}
     >
-      {TAB_NAMES_BY_ROLE[activeRole].map(
-        (name, index) =>
-          tabComponents[name] && (
-            <Tab.Screen
-              key={name}
-              name={name}
-              component={tabComponents[name]}
-              options={buildTabOptions(TABS[name], badgeCounts[name])}
-              layout={index === 0 ? renderHomeFrame : renderTabFrame}
-            />
-          ),
-      )}
+      {TAB_NAMES_BY_ROLE[activeRole].map((name, index) => (
+        <Tab.Screen
+          key={name}
+          name={name}
+          component={tabComponents[name]}
+          options={buildTabOptions(TABS[name], badgeCounts[name])}
+          layout={index === 0 ? renderHomeFrame : renderTabFrame}
+        />
+      ))}
     </Tab.Navigator>
   );
 }

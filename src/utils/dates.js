@@ -55,9 +55,14 @@ export function formatDay(dateOrInstant) {
   });
 }
 
+/** `9:00 am – 11:00 am` */
+export function formatTimeRange(startsAt, endsAt) {
+  return `${formatTime(startsAt)} – ${formatTime(endsAt)}`;
+}
+
 /** `Tomorrow, 9:00 am – 11:00 am` */
 export function formatTimeWindow(startsAt, endsAt) {
-  return `${formatDay(startsAt)}, ${formatTime(startsAt)} – ${formatTime(endsAt)}`;
+  return `${formatDay(startsAt)}, ${formatTimeRange(startsAt, endsAt)}`;
 }
 
 /** `Just now`, `5 min ago`, `3 hr ago`, then the day. */

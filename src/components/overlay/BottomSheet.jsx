@@ -41,7 +41,11 @@ export function BottomSheet({ title, onClose, footer, isScrollable = true, child
             <IconButton icon="close" label="Close" variant="plain" onPress={onClose} />
           </Row>
           {isScrollable ? (
-            <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+            <ScrollView
+              tabIndex={0}
+              keyboardShouldPersistTaps="handled"
+              contentContainerStyle={styles.content}
+            >
               {children}
             </ScrollView>
           ) : (

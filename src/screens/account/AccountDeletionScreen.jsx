@@ -2,6 +2,7 @@ import { useState } from 'react';
 
 import { useCancelDeletion, useDeletionStatus } from '../../api/account';
 import {
+  AppText,
   Button,
   ListRow,
   Notice,
@@ -89,23 +90,18 @@ function BlockerList({ blockers }) {
   const openLink = useOpenLink();
   return (
     <Section title="Sort these out first">
-      {blockers.map(({ message, link }, index) => (
-        <Notice
-          key={index}
-          tone="warning"
-          message={message}
-          actions={
-            link
-              ? [
-                  {
-                    label: link.endsWith('//wallet') ? 'Open wallet' : 'Open',
-                    onPress: () => openLink(link),
-                  },
-                ]
-              : []
-          }
-        />
-      ))}
+      <RowGroup>
+        {blockers.map(({ message, link }, index) => (
+          <ListRow
+            key={index}
+            icon="alert-outline"
+            tone="warning"
+            onPress={link && (() => openLink(link))}
+          >
+            <AppText>{message}</AppText>
+          </ListRow>
+        ))}
+      </RowGroup>
     </Section>
   );
 }

@@ -1,6 +1,7 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
 import { buildUser, fillField, pressButton, renderScreen } from '../../testing';
+import { queueReport } from '../../testing/reportIssue';
 import { AccountDeletionScreen } from './AccountDeletionScreen';
 import { AddRoleScreen } from './AddRoleScreen';
 import { ChangePasswordScreen } from './ChangePasswordScreen';
@@ -36,6 +37,28 @@ test('signing out revokes the session and clears the keychain', async () => {
 
   await waitFor(() => expect(server.getRequests('POST /auth/logout')).toHaveLength(1));
   expect(await platform.secureStore.getToken()).toBeNull();
+});
+
+async function startSignOutWithDraft() {
+  const platform = await queueReport({ photoCount: 1 });
+  await renderScreen(SettingsScreen, { platform });
+  await pressButton('Sign out');
+  return platform;
+}
+
+test('signing out warns about an unsent draft', async () => {
+  await startSignOutWithDraft();
+
+  expect(screen.getByText(/deletes 1 unsent draft/)).toBeOnTheScreen();
+});
+
+test('signing out erases the drafts and their photos', async () => {
+  const platform = await startSignOutWithDraft();
+
+  await pressButton('Delete and sign out');
+
+  expect(platform.storage.listKeys()).toEqual([]);
+  expect(platform.photoStore.deletePhoto).toHaveBeenCalledWith('photo-1.jpg');
 });
 
 test('changing the password stores the new token', async () => {

@@ -2,11 +2,12 @@ import { useNavigation } from '@react-navigation/native';
 
 import { useHome } from '../../api/home';
 import { useActiveRole } from '../../auth/SessionContext';
-import { QueryContent, Screen, Section } from '../../components';
+import { IconButton, QueryContent, Screen, Section } from '../../components';
 import { PendingDeletionNotice } from '../account/PendingDeletionNotice';
 import { ApprovalCard } from '../jobs/ApprovalCard';
 import { JobCard } from '../jobs/JobCard';
 import { TenancyCard } from '../leases/TenancyCard';
+import { QueuedDraftsNotice } from '../reporting/QueuedDraftsNotice';
 import { InvitationCard } from '../team/InvitationCard';
 import { EscrowExplainer } from './EscrowExplainer';
 import { PortfolioSection } from './PortfolioSection';
@@ -14,12 +15,17 @@ import { ReportIssueCard } from './ReportIssueCard';
 import { TaskSection } from './TaskSection';
 import { VisitSection } from './VisitSection';
 
-export function HomeScreen() {
+export function HomeScreen({ navigation }) {
   const { activeRole } = useActiveRole();
   const query = useHome(activeRole);
+  // A busy Home pushes the report card out of sight, so the header has the action too.
+  const reportButton = (
+    <IconButton icon="plus" label="New report" onPress={() => navigation.navigate('ReportIssue')} />
+  );
   return (
-    <Screen onRefresh={query.refetch}>
+    <Screen headerRight={reportButton} onRefresh={query.refetch}>
       <PendingDeletionNotice />
+      <QueuedDraftsNotice />
       {query.data && <PrioritySections home={query.data} />}
       {/* Outside the query's states, because an issue can be reported offline. */}
       <ReportIssueCard />

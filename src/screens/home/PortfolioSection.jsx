@@ -19,7 +19,7 @@ export function PortfolioSection({ summary }) {
           icon="file-table-outline"
           tone="success"
           title="Import a spreadsheet"
-          subtitle="Bring in many units and leases at once"
+          subtitle="Add many units and leases at once"
           onPress={() => navigation.navigate('Import', { kind: 'portfolio' })}
         />
       </RowGroup>

@@ -1,15 +1,25 @@
+import { useState } from 'react';
+
 import { AppText, ListRow, RowGroup, Section } from '../../components';
 import { useOpenLink } from '../../hooks/useOpenLink';
 import { describeTask } from './describeTask';
 
+const COLLAPSED_TASK_COUNT = 4;
+
 export function TaskSection({ tasks }) {
+  const [isExpanded, setIsExpanded] = useState(false);
+  const visibleTasks = isExpanded ? tasks : tasks.slice(0, COLLAPSED_TASK_COUNT);
   if (tasks.length === 0) {
     return null;
   }
   return (
-    <Section title="Needs you now">
+    <Section
+      title="Needs you now"
+      actionLabel={`Show all ${tasks.length}`}
+      onAction={visibleTasks.length < tasks.length ? () => setIsExpanded(true) : undefined}
+    >
       <RowGroup>
-        {tasks.map(task => (
+        {visibleTasks.map(task => (
           <TaskRow key={`${task.kind} ${task.link}`} task={task} />
         ))}
       </RowGroup>

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 
-import { ListRow, RowGroup, Section } from '../../components';
-import { formatTimeWindow } from '../../utils/dates';
+import { AppText, ListRow, RowGroup, Section } from '../../components';
+import { formatDay, formatTimeRange } from '../../utils/dates';
 
 export function VisitSection({ visits }) {
   const navigation = useNavigation();
@@ -16,10 +16,12 @@ export function VisitSection({ visits }) {
             key={visit.id}
             icon="calendar-check-outline"
             tone="info"
-            title={formatTimeWindow(visit.starts_at, visit.ends_at)}
+            title={formatDay(visit.starts_at)}
             subtitle={visit.job_title}
             onPress={() => navigation.navigate('JobDetail', { jobId: visit.job_id })}
-          />
+          >
+            <AppText variant="label">{formatTimeRange(visit.starts_at, visit.ends_at)}</AppText>
+          </ListRow>
         ))}
       </RowGroup>
     </Section>
