@@ -22,6 +22,14 @@ func TestSanitizeText(t *testing.T) {
 	}
 }
 
+func TestSplitLinesBreaksAWordThatIsWiderThanItsBox(t *testing.T) {
+	document := NewDocument("Payment receipt", "UF-000001", time.Now())
+
+	lines := document.splitLines(textBox{text: "No 0123456789", style: styleBody, width: 11})
+
+	require.Equal(t, []string{"No", "01234", "56789"}, lines)
+}
+
 func TestTableRowsStayAboveTheFooter(t *testing.T) {
 	document := NewDocument("Payment receipt", "UF-000001", time.Now())
 

@@ -1,6 +1,7 @@
 package pdf
 
 import (
+	"cmp"
 	_ "embed"
 	"strings"
 	"sync"
@@ -20,6 +21,11 @@ var (
 	boldFont []byte
 
 	getParsedFont = sync.OnceValue(func() *sfnt.Font { return lo.Must(sfnt.Parse(regularFont)) })
+	// fpdf draws a combining tone mark at lower-case height, inside a capital. These equivalent
+	// spellings use the font's accented capital and combine the dot below instead.
+	capitalToneReplacer = strings.NewReplacer(
+		"Ọ\u0300", "Ò\u0323", "Ọ\u0301", "Ó\u0323", "Ẹ\u0300", "È\u0323", "Ẹ\u0301", "É\u0323",
+		"Ị\u0300", "Ì\u0323", "Ị\u0301", "Í\u0323", "Ụ\u0300", "Ù\u0323", "Ụ\u0301", "Ú\u0323")
 )
 
 // sanitizeText returns text as one line of runes that the font has, because fpdf panics on some others.
@@ -36,7 +42,7 @@ func sanitizeText(text string) string {
 		default:
 			return -1
 		}
-	}, norm.NFC.String(text))
+	}, capitalToneReplacer.Replace(norm.NFC.String(text)))
 	return strings.Join(strings.Fields(printable), " ")
 }
 
@@ -48,9 +54,29 @@ type textBox struct {
 	isRightAligned bool
 }
 
-func (d *Document) splitLines(box textBox) []string {
+// splitLines selects the font of box and wraps its text. fpdf's SplitText breaks at every combining mark, as in "ọ̀".
+func (d *Document) splitLines(box textBox) (lines []string) {
 	d.canvas.SetFont(fontFamily, lo.Ternary(box.style.isBold, "B", ""), box.style.size)
-	return d.canvas.SplitText(sanitizeText(box.text), box.width)
+	for text := sanitizeText(box.text); text != ""; {
+		endOffset := d.findLineEnd(text, box.width)
+		lines = append(lines, text[:endOffset])
+		text = strings.TrimSpace(text[endOffset:])
+	}
+	return lines
+}
+
+// findLineEnd returns the offset of the last space within width, or else of the first rune that does not fit.
+func (d *Document) findLineEnd(text string, width float64) int {
+	spaceOffset := 0
+	for offset, character := range text {
+		if character == ' ' {
+			spaceOffset = offset
+		}
+		if width -= d.canvas.GetStringWidth(string(character)); width < 0 && offset > 0 {
+			return cmp.Or(spaceOffset, offset)
+		}
+	}
+	return len(text)
 }
 
 // measureText returns the height of the tallest of boxes.
