@@ -27,6 +27,7 @@ func (g *Gateway) SetMode(mode Mode) {
 }
 
 // SetChargeBuilder gives later charges the checkout URL or bank instructions that buildCharge returns.
+// It runs just before StartCharge returns, and may call the gateway.
 func (g *Gateway) SetChargeBuilder(buildCharge func(reference string) payment.Charge) {
 	g.mutex.Lock()
 	defer g.mutex.Unlock()
@@ -57,6 +58,16 @@ func (g *Gateway) MarkFailed(reference string) error {
 // AddPayment records one more transaction of amountKobo on a charge, and sends no webhook.
 func (g *Gateway) AddPayment(reference string, amountKobo money.Kobo) error {
 	return g.updateRecord(reference, func(stored *record) { stored.addTransaction(amountKobo) })
+}
+
+// GetResult returns the record of reference, in any mode.
+func (g *Gateway) GetResult(reference string) payment.Result {
+	g.mutex.Lock()
+	defer g.mutex.Unlock()
+	if stored, found := g.recordsByReference[reference]; found {
+		return stored.result
+	}
+	return payment.Result{Status: payment.StatusUnknown}
 }
 
 // GetTotals sums every transaction and every successful payout.

@@ -77,8 +77,9 @@ func (g *Gateway) StartCharge(ctx context.Context, reference string, _ uuid.UUID
 		})
 	}
 	g.mutex.Lock()
-	defer g.mutex.Unlock()
-	return g.buildCharge(reference), nil
+	buildCharge := g.buildCharge
+	g.mutex.Unlock()
+	return buildCharge(reference), nil
 }
 
 // Payout implements payment.Gateway.
@@ -88,15 +89,10 @@ func (g *Gateway) Payout(ctx context.Context, reference string, account api.Bank
 
 // Verify implements payment.Gateway.
 func (g *Gateway) Verify(_ context.Context, reference string) (payment.Result, error) {
-	g.mutex.Lock()
-	defer g.mutex.Unlock()
-	if g.mode == ModeUnreachable {
+	if g.getMode() == ModeUnreachable {
 		return payment.Result{}, ErrUnreachable
 	}
-	if stored, found := g.recordsByReference[reference]; found {
-		return stored.result, nil
-	}
-	return payment.Result{Status: payment.StatusUnknown}, nil
+	return g.GetResult(reference), nil
 }
 
 // storeRecord settles created as the mode says, unless its reference is already stored.

@@ -15,7 +15,7 @@ const (
 	// lastPollMargin is how long before its expiry a checkout is polled once more, so that a
 	// payment whose webhook was lost still funds it.
 	lastPollMargin = time.Minute
-	// Any reference can receive money later, so each is polled about 7 more times, ever further apart.
+	// Any reference can receive money later, so each is polled up to 8 more times, ever further apart.
 	minIdlePollDelay = time.Hour
 	maxPolledAge     = 90 * 24 * time.Hour
 )
