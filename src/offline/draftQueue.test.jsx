@@ -1,7 +1,7 @@
 import { focusManager } from '@tanstack/react-query';
 import { act, screen, waitFor } from '@testing-library/react-native';
 
-import { buildErrorResponse, buildMedia, buildUser, pressButton } from '../testing';
+import { buildErrorResponse, buildMedia, buildUser, fillField, pressButton } from '../testing';
 import { renderApp } from '../testing/renderApp';
 import {
   ADDRESS,
@@ -24,9 +24,22 @@ function failOnCall(failedCallNumber, getResponse) {
   };
 }
 
+function createPendingResponse() {
+  let resolve;
+  const promise = new Promise(resolvePromise => (resolve = resolvePromise));
+  return { promise, resolve };
+}
+
 async function restartOnline(platform, responses) {
   platform.network.setOnline(true);
   return renderDrafts({ platform, responses });
+}
+
+async function editDraft({ platform, getCurrentRoute }) {
+  await pressButton('Edit');
+  const { params } = getCurrentRoute();
+  await screen.unmountAsync();
+  return renderReportIssue({ platform, params });
 }
 
 function getBodies(server, route) {
@@ -72,7 +85,8 @@ test('repeats the identical request after a response was lost', async () => {
 
 test('repeats the identical request after the app was killed while waiting for the response', async () => {
   const platform = await queueReport();
-  const firstRun = await restartOnline(platform, { 'POST /jobs': () => new Promise(() => {}) });
+  const pendingResponse = createPendingResponse();
+  const firstRun = await restartOnline(platform, { 'POST /jobs': () => pendingResponse.promise });
   await waitFor(() => expect(firstRun.server.getRequests('POST /jobs')).toHaveLength(1));
   await screen.unmountAsync();
 
@@ -83,6 +97,7 @@ test('repeats the identical request after the app was killed while waiting for t
     getBodies(firstRun.server, 'POST /jobs'),
   );
   expect(secondRun.server.getRequests('POST /media')).toEqual([]);
+  pendingResponse.resolve(buildErrorResponse(504));
 });
 
 test('uploads again only the one of two photos that failed', async () => {
@@ -157,15 +172,12 @@ test('retries at once when the app returns to the foreground', async () => {
 test('keeps a refused draft editable, with the reason', async () => {
   const platform = await queueReport();
   const message = 'We could not place that address.';
-  const { getCurrentRoute } = await restartOnline(platform, {
+  const device = await restartOnline(platform, {
     'POST /jobs': buildErrorResponse(400, { message }),
   });
   await screen.findByText(message);
 
-  await pressButton('Edit');
-  const { params } = getCurrentRoute();
-  await screen.unmountAsync();
-  await renderReportIssue({ platform, params });
+  await editDraft(device);
 
   expect(await screen.findByText(message)).toBeOnTheScreen();
   expect(screen.getByLabelText('Address')).toHaveDisplayValue(ADDRESS);
@@ -194,14 +206,36 @@ test("neither shows nor sends another user's draft", async () => {
 });
 
 test('does not post a draft that was discarded during its upload', async () => {
-  let finishUpload;
-  const upload = new Promise(resolve => (finishUpload = resolve));
-  const { server } = await restartOnline(await queueReport(), { 'POST /media': () => upload });
+  const upload = createPendingResponse();
+  const { server } = await restartOnline(await queueReport(), {
+    'POST /media': () => upload.promise,
+  });
 
   await pressButton('Discard');
   await pressButton('Yes, discard');
-  await act(async () => finishUpload(buildMedia()));
+  await act(async () => upload.resolve(buildMedia()));
 
   await screen.findByText('Nothing waiting to send');
+  expect(server.getRequests('POST /jobs')).toEqual([]);
+});
+
+test('still sends a queued draft that the user opened and did not change', async () => {
+  const { platform } = await editDraft(await renderDrafts({ platform: await queueReport() }));
+
+  await setOnline(platform, true);
+
+  expect(await screen.findByText('Your report was sent.')).toBeOnTheScreen();
+});
+
+test('holds back a queued draft that the user changed, and says so when they leave', async () => {
+  const { platform, server } = await editDraft(
+    await renderDrafts({ platform: await queueReport() }),
+  );
+  await fillField('Title', 'Half a new title');
+
+  await setOnline(platform, true);
+  await pressButton('Back');
+
+  expect(await screen.findByText('Saved in Drafts. It has not been sent.')).toBeOnTheScreen();
   expect(server.getRequests('POST /jobs')).toEqual([]);
 });

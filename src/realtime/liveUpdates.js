@@ -67,10 +67,7 @@ export function startLiveUpdates(socket, queryClient) {
       markStale([...INBOX, ...(RESOURCES_BY_NOTIFICATION_KIND[kind] ?? ALL_RESOURCES)]),
     'notifications:read': () => markStale(INBOX),
     'thread:updated': () => markStale(CHAT),
-    'message:new': message => {
-      receiveMessage(queryClient, message);
-      markStale(CHAT);
-    },
+    'message:new': message => receiveMessage(queryClient, message),
   });
 
   return () => {

@@ -7,7 +7,9 @@ import { useLiveMessages } from '../../realtime/useLiveMessages';
 import { THREAD_SUBJECTS } from './chatCopy';
 import { MessageComposer } from './MessageComposer';
 import { MessageList } from './MessageList';
+import { UnsentMessageRow } from './UnsentMessageRow';
 import { useReadPosition } from './useReadPosition';
+import { useUnsentMessages } from './useUnsentMessages';
 
 export function ChatScreen({ route }) {
   const { threadId } = route.params;
@@ -18,12 +20,16 @@ export function ChatScreen({ route }) {
 function Chat({ threadId }) {
   const { data: thread } = useThread(threadId);
   const messagesQuery = useLiveMessages(threadId);
+  const unsentDrafts = useUnsentMessages(threadId);
   useReadPosition(threadId, messagesQuery.data);
 
   if (isAccessError(messagesQuery.error)) {
     return (
       <Screen>
         <QueryFallback query={messagesQuery} />
+        {unsentDrafts.map(draft => (
+          <UnsentMessageRow key={draft.id} draft={draft} />
+        ))}
       </Screen>
     );
   }

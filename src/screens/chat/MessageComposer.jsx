@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { StyleSheet, TextInput } from 'react-native';
 
 import { AppText, IconButton, PhotoAccessNotice, Row, Thumbnail } from '../../components';
@@ -12,14 +13,20 @@ export function MessageComposer({ threadId }) {
   const { text, setText, photo, addPhotos, removePhoto, sendMessage } =
     useComposedMessage(threadId);
   const picker = usePhotoPicker({ onSelect: addPhotos });
+  const [dismissedFailure, setDismissedFailure] = useState(null);
   const excessLength = text.trim().length - MAX_MESSAGE_LENGTH;
   const canSend = (text.trim() !== '' || Boolean(photo)) && excessLength <= 0;
 
+  function handleChangeText(nextText) {
+    setDismissedFailure(picker.failure);
+    setText(nextText);
+  }
+
   return (
     <>
-      {text === '' && <PhotoAccessNotice picker={picker} />}
+      {picker.failure !== dismissedFailure && <PhotoAccessNotice picker={picker} />}
       {photo && (
-        <Row gap="md">
+        <Row gap="md" style={styles.attachment}>
           <Thumbnail uri={photo.uri} />
           <AppText variant="caption" isFlexible>
             Photo ready to send
@@ -41,7 +48,7 @@ export function MessageComposer({ threadId }) {
             cursorColor={colors.primary}
             multiline
             value={text}
-            onChangeText={setText}
+            onChangeText={handleChangeText}
             style={styles.input}
           />
           {!photo && (
@@ -78,6 +85,7 @@ export function MessageComposer({ threadId }) {
 }
 
 const styles = StyleSheet.create({
+  attachment: { paddingBottom: spacing.xs },
   bar: { marginVertical: -spacing.xs, marginLeft: -spacing.xs, marginRight: -spacing.sm },
   box: { borderRadius: radii.lg, backgroundColor: colors.surfaceMuted },
   input: {

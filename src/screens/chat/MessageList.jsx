@@ -1,36 +1,43 @@
 import { FlashList } from '@shopify/flash-list';
-import { useEffect, useRef } from 'react';
+import { useMemo } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 
 import { useLoadEarlierMessages } from '../../api/messages';
 import { useCurrentUser } from '../../auth/SessionContext';
-import { Button, Column, EmptyState, ErrorNotice, Notice, QueryFallback } from '../../components';
+import {
+  Button,
+  Column,
+  EmptyState,
+  ErrorNotice,
+  IconButton,
+  Notice,
+  QueryFallback,
+} from '../../components';
 import { spacing } from '../../theme';
 import { MessageRow } from './MessageRow';
 import { UnsentMessageRow } from './UnsentMessageRow';
+import { useChatScroll } from './useChatScroll';
 import { useUnsentMessages } from './useUnsentMessages';
 
-const SCROLL_ANCHORING = { startRenderingFromBottom: true, autoscrollToBottomThreshold: 0.3 };
+const NO_MESSAGES = [];
+const SCROLL_ANCHORING = { startRenderingFromBottom: true, autoscrollToBottomThreshold: 0.5 };
 
 /** The saved messages, oldest first, followed by the unsent ones. */
 export function MessageList({ threadId, query, counterpartId }) {
   const user = useCurrentUser();
-  const listRef = useRef(null);
-  const messages = query.data ?? [];
-  // A message can arrive through the room before its acknowledgement does.
-  const unsentDrafts = useUnsentMessages(threadId).filter(
-    draft => !messages.some(message => message.id === draft.id),
-  );
+  const messages = query.data ?? NO_MESSAGES;
+  const unsentDrafts = useUnsentMessages(threadId);
   const history = useHistory(threadId, messages[0]);
+  const { listRef, isFarFromEnd, scrollToEnd, handleScroll, handleLayout } = useChatScroll(
+    unsentDrafts.at(-1),
+  );
+  const items = useMemo(() => {
+    // A message can arrive through the room before its acknowledgement does.
+    const isSaved = draft => messages.some(message => message.id === draft.id);
+    return [...messages, ...unsentDrafts.filter(draft => !isSaved(draft))];
+  }, [messages, unsentDrafts]);
 
-  const newestDraftId = unsentDrafts.at(-1)?.id;
-  useEffect(() => {
-    if (newestDraftId) {
-      listRef.current.scrollToEnd();
-    }
-  }, [newestDraftId]);
-
-  if (messages.length + unsentDrafts.length === 0) {
+  if (items.length === 0) {
     return (
       <ScrollView contentContainerStyle={[styles.content, styles.emptyContent]}>
         {query.data ? <EmptyChat /> : <QueryFallback query={query} />}
@@ -42,31 +49,41 @@ export function MessageList({ threadId, query, counterpartId }) {
     if (index >= messages.length) {
       return <UnsentMessageRow draft={item} />;
     }
-    const isOwn = item.sender_id === user.id;
     return (
       <MessageRow
         message={item}
         previousMessage={messages[index - 1]}
-        isOwn={isOwn}
+        isOwn={item.sender_id === user.id}
         isFromCounterpart={item.sender_id === counterpartId}
       />
     );
   }
 
   return (
-    <FlashList
-      ref={listRef}
-      data={[...messages, ...unsentDrafts]}
-      keyExtractor={item => item.id}
-      renderItem={renderItem}
-      ListHeaderComponent={
-        history.hasEarlier ? <HistoryStatus history={history} /> : <SafetyNotice />
-      }
-      onStartReached={history.loadEarlier}
-      maintainVisibleContentPosition={SCROLL_ANCHORING}
-      keyboardShouldPersistTaps="handled"
-      contentContainerStyle={styles.content}
-    />
+    <Column gap="none" isFlexible onLayout={handleLayout}>
+      <FlashList
+        ref={listRef}
+        data={items}
+        keyExtractor={item => item.id}
+        renderItem={renderItem}
+        ListHeaderComponent={
+          history.hasEarlier ? <HistoryStatus history={history} /> : <SafetyNotice />
+        }
+        onScroll={handleScroll}
+        onStartReached={history.loadEarlier}
+        maintainVisibleContentPosition={SCROLL_ANCHORING}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={styles.content}
+      />
+      {isFarFromEnd && (
+        <IconButton
+          icon="chevron-double-down"
+          label="Go to the latest message"
+          onPress={scrollToEnd}
+          style={styles.latestButton}
+        />
+      )}
+    </Column>
   );
 }
 
@@ -121,5 +138,6 @@ function EmptyChat() {
 
 const styles = StyleSheet.create({
   content: { padding: spacing.md },
+  latestButton: { position: 'absolute', right: spacing.sm, bottom: spacing.sm },
   emptyContent: { flexGrow: 1 },
 });

@@ -52,17 +52,20 @@ export function DraftCard({ draft }) {
           {message}
         </AppText>
       </Column>
-      <DraftActions draft={draft} canRetry={isOnline && Boolean(draft.error) && !draft.isSending} />
+      <DraftActions draft={draft} />
     </Card>
   );
 }
 
-function DraftActions({ draft, canRetry }) {
+function DraftActions({ draft }) {
+  const isOnline = useIsOnline();
   const navigation = useNavigation();
   const confirm = useConfirmation();
   const { store, queue } = useDraftServices();
   // The user edited a draft whose earlier version had reached the server without an answer.
   const isAlreadySent = draft.error?.code === 'id_conflict';
+  const needsEditing = draft.error?.status === 400;
+  const canRetry = isOnline && Boolean(draft.error) && !needsEditing && !draft.isSending;
 
   const openForm = () =>
     navigation.navigate(KINDS[draft.kind].routeName, { draftId: draft.id, jobId: draft.parentId });

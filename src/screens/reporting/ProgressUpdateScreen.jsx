@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { z } from 'zod';
 
-import { useApiQuery } from '../../api/queries';
+import { useJob } from '../../api/jobs';
 import { FormScreen, Notice, TextField, useToast } from '../../components';
 import { useJobDrafts } from '../../offline/DraftsContext';
 import { createOptionalTextSchema } from '../../utils/schemas';
@@ -28,11 +28,7 @@ const FIRST_UPDATE_CONFIRMATION = {
 export function ProgressUpdateScreen({ route }) {
   const { jobId, draftId } = route.params;
   // The form does not wait for the job, so it works offline even when the job is not cached.
-  const { data: job } = useApiQuery({
-    queryKey: ['jobs', 'detail', jobId],
-    url: '/jobs/{id}',
-    path: { id: jobId },
-  });
+  const { data: job } = useJob(jobId);
   const { initialDraft, startAgain } = useEditedDraft({
     kind: 'progress',
     parentId: jobId,

@@ -55,7 +55,7 @@ function ReportForm({ initialDraft, onStartAgain }) {
       <TextField
         name="title"
         label="Title"
-        placeholder="Kitchen sink is leaking"
+        placeholder="For example, leaking kitchen sink"
         nextName="description"
       />
       <TextField

@@ -40,7 +40,7 @@ export function SiteField() {
       {(hasPropertyOption || tenancies.length > 0) && (
         <FieldFrame
           label="Where is it?"
-          hint={selectedTenancy && 'Your landlord or manager approves it before artisans see it.'}
+          hint={selectedTenancy && 'Your landlord or manager approves it first.'}
           error={fieldState.error}
           focusRef={field.ref}
         >

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useEffect, useEffectEvent, useRef } from 'react';
 
 import { ApiError } from '../../api/ApiError';
-import { useZodForm } from '../../components';
+import { useToast, useZodForm } from '../../components';
 import { useDraftServices } from '../../offline/DraftsContext';
 
 /**
@@ -12,6 +12,7 @@ import { useDraftServices } from '../../offline/DraftsContext';
  */
 export function useDraftForm({ initialDraft, schema, hasContent, onSent, onQueued }) {
   const navigation = useNavigation();
+  const toast = useToast();
   const { store, queue } = useDraftServices();
   const { id, kind, parentId } = initialDraft;
   const form = useZodForm(schema, {
@@ -44,6 +45,16 @@ export function useDraftForm({ initialDraft, schema, hasContent, onSent, onQueue
     }
   });
   useEffect(() => queue.addSentListener(draft => handleSent(draft)), [queue]);
+
+  useEffect(
+    () =>
+      navigation.addListener('beforeRemove', () => {
+        if (store.findDraft(id)?.status === 'editing') {
+          toast.showInfo('Saved in Drafts. It has not been sent.');
+        }
+      }),
+    [navigation, store, id, toast],
+  );
 
   /** Rejects with the server's error if it refused the draft. */
   async function submitDraft(body) {
