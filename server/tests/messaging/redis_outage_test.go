@@ -1,6 +1,7 @@
 package messaging_test
 
 import (
+	"context"
 	"testing"
 
 	"github.com/stretchr/testify/require"
@@ -33,7 +34,7 @@ func TestMessageIsSavedWhileRedisIsDown(t *testing.T) {
 	require.Equal(t, []api.Message{expected}, fixture.listMessages(t, "after=0").Items)
 }
 
-func TestSocketIsAskedToSyncAfterAnotherProcessLostEvents(t *testing.T) {
+func TestSocketIsAskedToSyncAfterAnEventQueueOverflowed(t *testing.T) {
 	t.Parallel()
 	server := testserver.New(t)
 	waitForSubscriberCount(t, server, 1)
@@ -47,6 +48,30 @@ func TestSocketIsAskedToSyncAfterAnotherProcessLostEvents(t *testing.T) {
 
 	testserver.WaitForEvent[any](t, socket, "sync:required")
 	require.Empty(t, socket.ListSkippedEventNames(t))
+}
+
+func TestSocketIsAskedToSyncAfterAnotherProcessFailedToPublish(t *testing.T) {
+	t.Parallel()
+	server := testserver.New(t)
+	isolatedInstance, proxy := startIsolatedInstance(t, server)
+	socket := connectAfterEarlierEvents(t, server.CreateUser(t, api.RoleClient))
+	isolatedBroker := realtime.NewBroker(isolatedInstance.Redis, server.Worker.QueueName)
+	publishAndWait(t, isolatedBroker, realtime.Event{Name: realtime.JobStatusEvent})
+
+	proxy.EndOutage()
+	go isolatedBroker.RunPublisher(t.Context())
+
+	testserver.WaitForEvent[any](t, socket, "sync:required")
+	require.Empty(t, socket.ListSkippedEventNames(t))
+}
+
+// publishAndWait relies on a stopped publisher trying its remaining events before it returns.
+func publishAndWait(t *testing.T, broker *realtime.Broker, event realtime.Event) {
+	t.Helper()
+	ctx, cancel := context.WithCancel(t.Context())
+	cancel()
+	broker.EnqueueEvent(event)
+	broker.RunPublisher(ctx)
 }
 
 // startIsolatedInstance returns a second instance that had reached Redis and has now lost it.
