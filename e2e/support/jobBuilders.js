@@ -47,6 +47,15 @@ async function payQuote(payer, quote) {
   return waitForPayment(payer, await payer.post(`/quotes/${quote.id}/accept`));
 }
 
+/** Posts the progress update that starts the work, then asks the client to confirm. */
+async function markJobDone(artisan, job) {
+  await artisan.post(`/jobs/${job.id}/progress-updates`, {
+    id: randomUUID(),
+    photo_id: await uploadPhoto(artisan),
+  });
+  return artisan.post(`/jobs/${job.id}/mark-done`);
+}
+
 export function createJobBuilders({ createUser, createArtisan }) {
   /** `options` may hold an existing `client` or `artisan`, and overrides for the `job` and `quote`. */
   async function createQuotedJob(options = {}) {
@@ -67,11 +76,7 @@ export function createJobBuilders({ createUser, createArtisan }) {
 
   async function createCompletedJob(options) {
     const fixture = await createFundedJob(options);
-    await fixture.artisan.post(`/jobs/${fixture.job.id}/progress-updates`, {
-      id: randomUUID(),
-      photo_id: await uploadPhoto(fixture.artisan),
-    });
-    await fixture.artisan.post(`/jobs/${fixture.job.id}/mark-done`);
+    await markJobDone(fixture.artisan, fixture.job);
     return { ...fixture, job: await fixture.client.post(`/jobs/${fixture.job.id}/confirm`) };
   }
 
@@ -80,6 +85,7 @@ export function createJobBuilders({ createUser, createArtisan }) {
     createQuote,
     waitForPayment,
     payQuote,
+    markJobDone,
     createQuotedJob,
     createFundedJob,
     createCompletedJob,
