@@ -4,9 +4,8 @@ import { useApiMutation, useApiQuery, usePagedQuery } from './queries';
 
 /** @typedef {import('./schema').components['schemas']} Schemas */
 
-function getItemKey(itemId) {
-  return ['catalog', 'detail', itemId];
-}
+// A form copies its prices and stocks once, so they must not come from an earlier visit.
+const UNCACHED_OPTIONS = { gcTime: 0, meta: { isPersisted: false } };
 
 /**
  * Lists the catalogue of `supplierId`, or the user's own without one.
@@ -26,23 +25,20 @@ export function useCatalogItems({ supplierId, search }) {
 /** @returns {import('@tanstack/react-query').UseQueryResult<Schemas['CatalogItem']>} */
 export function useCatalogItem(itemId) {
   return useApiQuery({
-    queryKey: getItemKey(itemId),
+    queryKey: ['catalog', 'detail', itemId],
     url: '/catalog-items/{id}',
     path: { id: itemId },
+    ...UNCACHED_OPTIONS,
   });
 }
 
-/**
- * The quote editor copies these prices and stocks once, so they are never served from the cache.
- * @returns {import('@tanstack/react-query').UseQueryResult<Schemas['CatalogSuggestionPage']>}
- */
+/** @returns {import('@tanstack/react-query').UseQueryResult<Schemas['CatalogSuggestionPage']>} */
 export function useCatalogSuggestions(requestId) {
   return useApiQuery({
     queryKey: ['catalog', 'suggestions', requestId],
     url: '/material-requests/{id}/suggestions',
     path: { id: requestId },
-    gcTime: 0,
-    meta: { isPersisted: false },
+    ...UNCACHED_OPTIONS,
   });
 }
 
@@ -56,7 +52,6 @@ export function useCreateCatalogItem() {
 export function useUpdateCatalogItem(itemId) {
   return useApiMutation({
     request: (api, body) => api.patch('/catalog-items/{id}', { path: { id: itemId }, body }),
-    getResultKey: () => getItemKey(itemId),
     invalidates: ['catalog'],
   });
 }

@@ -27,3 +27,9 @@ export function formatUnitQuantity(qty, unit) {
   const separator = /^\d/.test(unit) ? ' × ' : ' ';
   return `${formatQuantity(qty)}${separator}${qty === 1 ? unit : pluralUnit}`;
 }
+
+/** Ignores case and a plural `s`, as the server does when it decides that a quote is complete. */
+export function isSameUnit(unit, otherUnit) {
+  const normalizeUnit = text => text.toLowerCase().replace(/s$/, '');
+  return normalizeUnit(unit) === normalizeUnit(otherUnit);
+}

@@ -33,14 +33,17 @@ func buildStaleRequestMessage(request *Request) notification.Content {
 
 func buildQuoteSentMessage(request *Request, quote *Quote) notification.Content {
 	if !quote.IsComplete {
-		return buildPushMessage("New supplier quote", "A supplier quoted for %s, with some items missing or out of stock.", request.Title)
+		return buildPushMessage("New supplier quote", "A supplier quoted for %s. Check that it covers what you need.", request.Title)
 	}
 	return buildPushMessage("New supplier quote", "%s for %s.", money.FormatNaira(quote.TotalKobo), request.Title)
 }
 
 func buildQuoteEndedMessage(request *Request, status api.QuoteStatus) notification.Content {
-	if status == api.QuoteStatusExpired {
+	switch {
+	case status == api.QuoteStatusExpired:
 		return buildMessage("Supplier quote expired", "A quote for %s has expired.", request.Title)
+	case request.IsDeliveredToJob:
+		return buildPushMessage("Supplier quote withdrawn", "A quote for %s is no longer available. If it is part of your job quote, revise that.", request.Title)
 	}
 	return buildMessage("Supplier quote withdrawn", "A quote for %s is no longer available.", request.Title)
 }

@@ -2,6 +2,7 @@ package order
 
 import (
 	"fmt"
+	"strings"
 
 	"github.com/google/uuid"
 	"github.com/samber/lo"
@@ -61,8 +62,13 @@ func priceLines(inputs []api.SupplierQuoteItemInput, catalogItems map[uuid.UUID]
 }
 
 // coversRequest reports whether every requested item is quoted in full and in stock.
+// Quantities in different units cannot be compared: 2 bags do not cover 2 tonnes.
 func coversRequest(lines []api.SupplierQuoteItem, requestedItems []api.MaterialItemInput) bool {
 	return len(lines) == len(requestedItems) && lo.EveryBy(lines, func(line api.SupplierQuoteItem) bool {
-		return line.InStock && line.Qty >= requestedItems[line.RequestItemIndex].Qty
+		requested := requestedItems[line.RequestItemIndex]
+		return line.InStock && line.Qty >= requested.Qty && normalizeUnit(line.Unit) == normalizeUnit(requested.Unit)
 	})
 }
+
+// normalizeUnit makes "Bags" equal to "bag".
+func normalizeUnit(unit string) string { return strings.TrimSuffix(strings.ToLower(unit), "s") }

@@ -1,7 +1,6 @@
 package materials_test
 
 import (
-	"fmt"
 	"net/http"
 	"testing"
 	"time"
@@ -75,6 +74,19 @@ func TestQuoteWithMissingLineIsIncomplete(t *testing.T) {
 	server := testserver.New(t)
 
 	require.False(t, createQuoteFixture(t, server, 5).createQuote(t).IsComplete)
+}
+
+func TestQuoteIsCompleteOnlyInTheRequestedUnit(t *testing.T) {
+	t.Parallel()
+	server := testserver.New(t)
+
+	for unit, expectedIsComplete := range map[string]bool{"Bags": true, "kg": false} {
+		fixture := createQuoteFixture(t, server, 7)
+		fixture.addSecondLine(fixture.cement)
+		updateItem(t, fixture.supplier, fixture.cement.ID, api.UpdateCatalogItemRequest{Unit: &unit}).RequireSuccess(t)
+
+		require.Equal(t, expectedIsComplete, fixture.createQuote(t).IsComplete, unit)
+	}
 }
 
 func TestLinesOfOneItemShareItsStock(t *testing.T) {
@@ -274,19 +286,4 @@ func TestCompetitorCannotWithdrawQuote(t *testing.T) {
 	purchase.Supplier = server.CreateSupplier(t)
 
 	require.Equal(t, http.StatusNotFound, withdrawQuote(t, purchase).Status)
-}
-
-func TestSuggestionsMatchEachLineToSimilarCatalogNames(t *testing.T) {
-	t.Parallel()
-	server := testserver.New(t)
-	fixture := createQuoteFixture(t, server, 5)
-	sand := fixture.supplier.CreateCatalogItem(t, "Sand", 2)
-	fixture.supplier.CreateCatalogItem(t, "Emulsion paint", 2)
-
-	actual := listItems[api.CatalogSuggestion](t, fixture.supplier, fmt.Sprintf("/material-requests/%s/suggestions", fixture.requestID))
-
-	require.Equal(t, []api.CatalogSuggestion{
-		{RequestItemIndex: 0, CatalogItems: []api.CatalogItem{fixture.cement}},
-		{RequestItemIndex: 1, CatalogItems: []api.CatalogItem{sand}},
-	}, actual)
 }

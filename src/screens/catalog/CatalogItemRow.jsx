@@ -2,10 +2,6 @@ import { AppText, ListRow, Thumbnail } from '../../components';
 import { formatInteger } from '../../utils/decimal';
 import { formatNaira } from '../../utils/money';
 
-export function formatStock(stock) {
-  return stock === 0 ? 'None in stock' : `${formatInteger(stock)} in stock`;
-}
-
 /** The photo, name, price and stock of a `CatalogItem`. Other props go to `RowComponent`. */
 export function CatalogItemRow({ item, RowComponent = ListRow, ...rowProps }) {
   return (
@@ -19,7 +15,7 @@ export function CatalogItemRow({ item, RowComponent = ListRow, ...rowProps }) {
         {` per ${item.unit}`}
       </AppText>
       <AppText variant="label" color={item.stock === 0 ? 'danger' : 'success'}>
-        {formatStock(item.stock)}
+        {item.stock === 0 ? 'Out of stock' : `${formatInteger(item.stock)} in stock`}
       </AppText>
     </RowComponent>
   );

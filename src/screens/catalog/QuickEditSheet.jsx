@@ -2,7 +2,7 @@ import { FormSheet } from '../../components';
 import { PriceAndStockFields } from './CatalogItemFields';
 import { useEditItemForm } from './catalogItemForm';
 
-export function QuickEditSheet({ item, onClose }) {
+export function QuickEditSheet({ item, onSuccess, onClose }) {
   const formProps = useEditItemForm(item);
   return (
     <FormSheet
@@ -10,6 +10,7 @@ export function QuickEditSheet({ item, onClose }) {
       title={item.name}
       submitLabel="Save"
       successMessage="Item saved."
+      onSuccess={onSuccess}
       onClose={onClose}
     >
       <PriceAndStockFields />

@@ -34,6 +34,9 @@ export function BuyerRequestView({ request }) {
       )}
       <Section title="Your request">
         <RequestSummaryCard request={request} />
+        {(request.status === 'ordered' || request.status === 'cancelled') && (
+          <RepeatRequestButton request={request} />
+        )}
       </Section>
       {endedQuotes.length > 0 && <EndedQuotes quotes={endedQuotes} />}
       {request.allowed_actions.includes('cancel') && <CancelRequestButton request={request} />}
@@ -75,6 +78,16 @@ function EndedQuotes({ quotes }) {
         ))}
       </RowGroup>
     </Section>
+  );
+}
+
+function RepeatRequestButton({ request }) {
+  const navigation = useNavigation();
+  const { items, address, lat, lng } = request;
+  const openForm = () =>
+    navigation.navigate('MaterialRequestForm', { items, location: { address, lat, lng } });
+  return (
+    <Button label="Request these again" icon="repeat" variant="secondary" onPress={openForm} />
   );
 }
 

@@ -1,6 +1,6 @@
 import { useWatch } from 'react-hook-form';
 
-import { usePagedQuery } from '../../api/queries';
+import { useJobs } from '../../api/jobs';
 import { useActiveRole } from '../../auth/SessionContext';
 import { IconLabel, LocationField, Notice, SelectField } from '../../components';
 import { ADDRESS_DESTINATION } from './materialRequestForm';
@@ -32,8 +32,4 @@ function JobSelectField() {
     ...jobs.map(job => ({ value: job.id, label: `Job: ${job.title}` })),
   ];
   return jobs.length > 0 && <SelectField name="destination" label="Deliver to" options={options} />;
-}
-
-function useJobs(filters) {
-  return usePagedQuery({ queryKey: ['jobs', 'list', filters], url: '/jobs', query: filters });
 }

@@ -6,10 +6,10 @@ import { buildRequestValues, requestSchema } from './materialRequestForm';
 import { RequestItemFields } from './RequestItemFields';
 
 export function MaterialRequestFormScreen({ navigation, route }) {
-  const { jobId, invitedSupplier, items } = route.params ?? {};
+  const { jobId, invitedSupplier, items, location } = route.params ?? {};
   const id = useStableId();
   const createRequest = useCreateMaterialRequest();
-  const form = useZodForm(requestSchema, buildRequestValues({ jobId, items }));
+  const form = useZodForm(requestSchema, buildRequestValues({ jobId, items, location }));
 
   return (
     <FormScreen

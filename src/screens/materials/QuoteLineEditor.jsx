@@ -2,7 +2,6 @@ import { memo, useState } from 'react';
 import { useFormContext, useWatch } from 'react-hook-form';
 
 import {
-  Amount,
   AmountField,
   AppText,
   Card,
@@ -10,14 +9,12 @@ import {
   PickerBox,
   QuantityField,
   Row,
-  StatusPill,
   Touchable,
 } from '../../components';
-import { formatAmountInput } from '../../utils/money';
 import { formatUnitQuantity } from '../../utils/units';
-import { formatStock } from '../catalog/CatalogItemRow';
 import { CatalogPickerSheet } from './CatalogPickerSheet';
-import { priceLine } from './supplierQuoteForm';
+import { QuoteLineStatus } from './QuoteLineStatus';
+import { buildLineValues } from './supplierQuoteForm';
 
 /** Prices one requested item. It is memoised, so that typing in a long quote renders one line. */
 export const QuoteLineEditor = memo(function QuoteLineEditor({
@@ -32,8 +29,9 @@ export const QuoteLineEditor = memo(function QuoteLineEditor({
 
   function selectItem(item) {
     setIsPicking(false);
-    setValue(`${path}.catalogItem`, item, { shouldDirty: true });
-    setValue(`${path}.unit_kobo`, item ? formatAmountInput(item.price_kobo) : '');
+    for (const [name, value] of Object.entries(buildLineValues(requestedItem, item))) {
+      setValue(`${path}.${name}`, value, { shouldDirty: true });
+    }
     clearErrors(path);
   }
 
@@ -57,7 +55,7 @@ export const QuoteLineEditor = memo(function QuoteLineEditor({
               name={`${path}.qty`}
               label="Quantity"
               aria-label={`Quantity of ${requestedItem.name}`}
-              hint={formatStock(catalogItem.stock)}
+              hint={`${formatUnitQuantity(catalogItem.stock, catalogItem.unit)} in stock`}
               nextName={`${path}.unit_kobo`}
               isFlexible
             />
@@ -69,7 +67,7 @@ export const QuoteLineEditor = memo(function QuoteLineEditor({
               isFlexible
             />
           </Row>
-          <LineTotal index={index} />
+          <QuoteLineStatus index={index} catalogItem={catalogItem} />
         </>
       ) : (
         <AppText variant="caption">Left out of your quote.</AppText>
@@ -85,25 +83,3 @@ export const QuoteLineEditor = memo(function QuoteLineEditor({
     </Card>
   );
 });
-
-function LineTotal({ index }) {
-  const { isInStock, totalKobo } = useWatch({
-    name: 'lines',
-    compute: lines => priceLine(lines, index),
-  });
-  return (
-    <Row justify="space-between" isWrapping aria-live="polite">
-      {isInStock ? (
-        <>
-          <StatusPill label="In stock" tone="success" icon="check" />
-          <Amount kobo={totalKobo} />
-        </>
-      ) : (
-        <>
-          <StatusPill label="Out of stock" tone="danger" icon="alert-outline" />
-          <AppText variant="caption">Not charged</AppText>
-        </>
-      )}
-    </Row>
-  );
-}

@@ -8,8 +8,7 @@ import {
   Row,
   StatusPill,
 } from '../../components';
-import { formatNaira } from '../../utils/money';
-import { formatUnitQuantity } from '../../utils/units';
+import { formatLinePrice } from './materialCopy';
 
 /** The lines, delivery fee and total of a `SupplierQuote` or an `OrderDetail`, then `children`. */
 export function QuoteLinesCard({ quote, children }) {
@@ -21,7 +20,7 @@ export function QuoteLinesCard({ quote, children }) {
             {line.name}
           </AppText>
           <Row justify="space-between" isWrapping>
-            <AppText variant="caption">{`${formatUnitQuantity(line.qty, line.unit)} at ${formatNaira(line.unit_kobo)}`}</AppText>
+            <AppText variant="caption">{formatLinePrice(line)}</AppText>
             {line.in_stock ? (
               <Amount kobo={line.total_kobo} />
             ) : (

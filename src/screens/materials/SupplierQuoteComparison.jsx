@@ -15,16 +15,29 @@ import { formatNaira } from '../../utils/money';
 import { formatCount, joinParts } from '../../utils/text';
 import { formatUnitQuantity } from '../../utils/units';
 import { usePaymentConfirmation } from '../payments/usePaymentConfirmation';
-import { formatDeliveryTime } from './materialCopy';
+import { formatDeliveryTime, formatLinePrice } from './materialCopy';
 import { isLowestPrice, matchQuoteLines } from './quoteCoverage';
 
-const TONES_BY_COVERAGE = { short: 'warning', outOfStock: 'danger', missing: 'danger' };
+const TONES_BY_COVERAGE = {
+  short: 'warning',
+  otherUnit: 'warning',
+  outOfStock: 'danger',
+  missing: 'danger',
+};
 
 export function SupplierQuoteComparison({ quotes, requestedItems }) {
   const columns = quotes.map(quote => {
     const matches = matchQuoteLines(quote, requestedItems);
     const gaps = matches.filter(match => match.coverage !== 'full');
-    return { id: quote.id, quote, matches, gaps, isLowest: isLowestPrice(quote, quotes) };
+    const shortCount = gaps.filter(gap => gap.coverage !== 'otherUnit').length;
+    return {
+      id: quote.id,
+      quote,
+      matches,
+      gaps,
+      shortCount,
+      isLowest: isLowestPrice(quote, quotes),
+    };
   });
   const itemRows = requestedItems.map((item, index) => ({
     label: joinParts(formatUnitQuantity(item.qty, item.unit), item.name),
@@ -47,16 +60,28 @@ export function SupplierQuoteComparison({ quotes, requestedItems }) {
       items={columns}
       getItemName={({ quote }) => quote.supplier.name}
       isHighlighted={column => column.isLowest}
-      renderHeader={column => <SupplierHeader {...column} />}
+      renderHeader={column => <SupplierHeader column={column} />}
       rows={rows}
-      renderFooter={column => <AcceptButton {...column} />}
+      renderFooter={column => <AcceptFooter {...column} />}
     />
   );
 }
 
-function SupplierHeader({ quote, isLowest }) {
+function getCompletenessPill({ quote, shortCount, isLowest }) {
+  if (shortCount > 0) {
+    return { label: 'Incomplete', tone: 'danger', icon: 'alert-outline' };
+  }
+  if (!quote.is_complete) {
+    return { label: 'Check units', tone: 'warning', icon: 'alert-outline' };
+  }
+  return isLowest
+    ? { label: 'Lowest price', tone: 'success' }
+    : { label: 'Complete', tone: 'info' };
+}
+
+function SupplierHeader({ column }) {
   const navigation = useNavigation();
-  const { supplier } = quote;
+  const { supplier } = column.quote;
   return (
     <Touchable
       onPress={() =>
@@ -64,14 +89,7 @@ function SupplierHeader({ quote, isLowest }) {
       }
     >
       <Column gap="xs">
-        {quote.is_complete ? (
-          <StatusPill
-            label={isLowest ? 'Lowest price' : 'Complete'}
-            tone={isLowest ? 'success' : 'info'}
-          />
-        ) : (
-          <StatusPill label="Incomplete" tone="danger" icon="alert-outline" />
-        )}
+        <StatusPill {...getCompletenessPill(column)} />
         <AppText variant="bodyStrong" numberOfLines={3}>
           {supplier.name}
         </AppText>
@@ -81,7 +99,7 @@ function SupplierHeader({ quote, isLowest }) {
   );
 }
 
-function Total({ quote, matches, gaps }) {
+function Total({ quote, matches, shortCount }) {
   if (quote.is_complete) {
     return <Amount kobo={quote.total_kobo} />;
   }
@@ -95,33 +113,41 @@ function Total({ quote, matches, gaps }) {
   return (
     <>
       <Amount kobo={quote.total_kobo} variant="body" color="textSecondary" />
-      <AppText
-        variant="label"
-        color="danger"
-      >{`Short on ${gaps.length} of ${formatCount(matches.length, 'item')}`}</AppText>
+      <AppText variant="label" color="danger">
+        {shortCount > 0
+          ? `Short on ${shortCount} of ${formatCount(matches.length, 'item')}`
+          : 'May not be enough'}
+      </AppText>
     </>
   );
 }
 
-function QuotedLine({ line, coverage }) {
-  if (coverage === 'missing' || coverage === 'outOfStock') {
-    return (
-      <AppText variant="bodyStrong" color="danger">
-        {coverage === 'missing' ? 'Not quoted' : 'Out of stock'}
-      </AppText>
-    );
+function describeGap({ line, coverage }) {
+  if (coverage === 'short') {
+    return `Only ${formatUnitQuantity(line.qty, line.unit)}`;
   }
-  const quantity = formatUnitQuantity(line.qty, line.unit);
+  return { missing: 'Not quoted', outOfStock: 'Out of stock', otherUnit: 'Different unit' }[
+    coverage
+  ];
+}
+
+function QuotedLine({ line, coverage }) {
   return (
     <>
-      {coverage === 'short' && (
-        <AppText variant="bodyStrong" color="warning">{`Only ${quantity}`}</AppText>
+      {coverage !== 'full' && (
+        <AppText variant="bodyStrong" color={TONES_BY_COVERAGE[coverage]}>
+          {describeGap({ line, coverage })}
+        </AppText>
       )}
-      <Amount kobo={line.total_kobo} />
-      <AppText variant="caption" color="text">
-        {line.name}
-      </AppText>
-      <AppText variant="caption">{`${quantity} at ${formatNaira(line.unit_kobo)}`}</AppText>
+      {line?.in_stock && (
+        <>
+          <Amount kobo={line.total_kobo} />
+          <AppText variant="caption" color="text">
+            {line.name}
+          </AppText>
+          <AppText variant="caption">{formatLinePrice(line)}</AppText>
+        </>
+      )}
     </>
   );
 }
@@ -139,28 +165,36 @@ function Delivery({ quote }) {
   );
 }
 
-function AcceptButton({ quote, gaps }) {
+/** Repeats the supplier, because a long list scrolls the header out of view. */
+function AcceptFooter({ quote, gaps }) {
   const confirmPayment = usePaymentConfirmation();
   if (!quote.allowed_actions.includes('accept')) {
     return null;
   }
-  const gapNames = gaps.map(gap => gap.requestedItem.name).join(', ');
+  const gapLines = gaps.map(
+    gap => `• ${gap.requestedItem.name}: ${describeGap(gap).toLowerCase()}`,
+  );
   const payment = {
     purpose: 'supplier_quote',
     sourceId: quote.id,
     amountKobo: quote.total_kobo,
     recipientName: quote.supplier.name,
     ...(!quote.is_complete && {
-      title: 'Order part of your list?',
-      message: `This quote does not fully cover: ${gapNames}. You pay only for what it supplies.`,
+      title: 'This quote differs from your list',
+      message: [...gapLines, 'You pay only for what it supplies.'].join('\n'),
     }),
   };
   return (
-    <Button
-      label="Accept"
-      aria-label={`Accept quote from ${quote.supplier.name}`}
-      variant={quote.is_complete ? 'primary' : 'secondary'}
-      onPress={() => confirmPayment(payment)}
-    />
+    <Column gap="xs">
+      <AppText variant="caption" numberOfLines={1}>
+        {quote.supplier.name}
+      </AppText>
+      <Button
+        label="Accept"
+        aria-label={`Accept quote from ${quote.supplier.name}`}
+        variant={quote.is_complete ? 'primary' : 'secondary'}
+        onPress={() => confirmPayment(payment)}
+      />
+    </Column>
   );
 }

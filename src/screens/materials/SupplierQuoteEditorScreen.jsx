@@ -44,7 +44,7 @@ function QuoteForm({ request, suggestions }) {
   const navigation = useNavigation();
   const id = useStableId();
   const sendQuote = useSendSupplierQuote(request.id);
-  const form = useZodForm(quoteSchema, buildQuoteValues(request.items, suggestions));
+  const form = useZodForm(quoteSchema, buildQuoteValues(request, suggestions));
   const hasQuotedLine = useWatch({
     control: form.control,
     name: 'lines',

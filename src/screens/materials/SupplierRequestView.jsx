@@ -48,7 +48,7 @@ function OwnQuote({ quote }) {
       {quote.status === 'sent' && !quote.is_complete && (
         <Notice
           tone="warning"
-          message="The buyer sees this quote as incomplete: an item is left out, short or not in stock."
+          message="The buyer is told that an item is left out, short, not in stock or in another unit."
         />
       )}
       <QuoteLinesCard quote={quote}>

@@ -1,4 +1,6 @@
+import { formatNaira } from '../../utils/money';
 import { formatCount, joinParts } from '../../utils/text';
+import { formatUnitQuantity } from '../../utils/units';
 
 /** `StatusPill` props by quote status. */
 export const QUOTE_STATUS_PILLS = {
@@ -39,4 +41,9 @@ export function formatDeliveryTime(dayCount) {
 export function formatRequestArea({ area_name, distance_km }) {
   const distance = distance_km === 0 ? 'Under 1 km' : `${distance_km} km`;
   return joinParts(area_name, distance_km !== undefined && distance);
+}
+
+/** `5 bags at ₦9,500.00` */
+export function formatLinePrice({ qty, unit, unit_kobo }) {
+  return `${formatUnitQuantity(qty, unit)} at ${formatNaira(unit_kobo)}`;
 }

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { EMPTY_LOCATION } from '../../components';
+import { toLocationValue } from '../../components';
 import { formatQuantity } from '../../utils/quantity';
 import { createLocationSchema, quantitySchema } from '../../utils/schemas';
 import { itemNameSchema, unitSchema } from '../catalog/catalogItemForm';
@@ -28,7 +28,7 @@ export const requestSchema = z
     ...(location ?? { job_id: destination }),
   }));
 
-export function buildRequestValues({ jobId, items = [] }) {
+export function buildRequestValues({ jobId, items = [], location = {} }) {
   const itemValues = items.map(({ qty, ...item }) => ({
     ...EMPTY_ITEM,
     ...item,
@@ -37,6 +37,6 @@ export function buildRequestValues({ jobId, items = [] }) {
   return {
     items: itemValues.length > 0 ? itemValues : [EMPTY_ITEM],
     destination: jobId ?? ADDRESS_DESTINATION,
-    location: EMPTY_LOCATION,
+    location: toLocationValue(location),
   };
 }

@@ -1,6 +1,8 @@
+import { isSameUnit } from '../../utils/units';
+
 /**
  * Returns how `quote` answers each of `requestedItems`, in their order.
- * @returns {{ requestedItem: object, line?: object, coverage: 'full' | 'short' | 'outOfStock' | 'missing' }[]}
+ * @returns {{ requestedItem: object, line?: object, coverage: 'full' | 'short' | 'otherUnit' | 'outOfStock' | 'missing' }[]}
  */
 export function matchQuoteLines(quote, requestedItems) {
   return requestedItems.map((requestedItem, index) => {
@@ -15,6 +17,9 @@ function getCoverage(line, requestedItem) {
   }
   if (!line.in_stock) {
     return 'outOfStock';
+  }
+  if (!isSameUnit(line.unit, requestedItem.unit)) {
+    return 'otherUnit';
   }
   return line.qty < requestedItem.qty ? 'short' : 'full';
 }

@@ -10,9 +10,12 @@ import {
   dateSchema,
   quantitySchema,
 } from '../../utils/schemas';
+import { isSameUnit } from '../../utils/units';
 
 const DEFAULT_VALIDITY_DAYS = 3;
 export const MAX_VALIDITY_DAYS = 90;
+
+const OMITTED_LINE = { catalogItem: null, qty: '', unit_kobo: '' };
 
 const lineSchema = z.preprocess(
   ({ catalogItem, ...line }) => catalogItem && { ...line, catalog_item_id: catalogItem.id },
@@ -36,22 +39,48 @@ export const quoteSchema = z
   })
   .transform(({ lines, ...terms }) => ({ items: lines.filter(Boolean), ...terms }));
 
-/** Starts each line with its best suggestion, at the catalogue's price. */
-export function buildQuoteValues(requestedItems, suggestions) {
-  const lines = requestedItems.map(({ qty }, index) => {
-    const [catalogItem = null] = suggestions[index].catalog_items;
-    return {
-      request_item_index: index,
-      catalogItem,
-      qty: formatQuantity(qty),
-      unit_kobo: catalogItem ? formatAmountInput(catalogItem.price_kobo) : '',
-    };
+/** Starts from the supplier's last quote on `request` if there is one, or else from the best suggestions. */
+export function buildQuoteValues(request, suggestions) {
+  const [lastQuote] = request.quotes;
+  const lines = request.items.map((requestedItem, index) => {
+    const suggestedItems = suggestions[index].catalog_items;
+    const values = lastQuote
+      ? copyQuotedLine(
+          lastQuote.items.find(line => line.request_item_index === index),
+          suggestedItems,
+        )
+      : buildLineValues(requestedItem, suggestedItems[0]);
+    return { request_item_index: index, ...values };
   });
   return {
     lines,
-    delivery_kobo: '',
-    delivery_days: '1',
+    delivery_kobo: lastQuote ? formatAmountInput(lastQuote.delivery_kobo) : '',
+    delivery_days: String(lastQuote?.delivery_days ?? 1),
     valid_until: addToDate(getToday(), { days: DEFAULT_VALIDITY_DAYS }),
+  };
+}
+
+/** Offers `catalogItem` at its price. In another unit, the supplier must work out the quantity. */
+export function buildLineValues(requestedItem, catalogItem) {
+  if (!catalogItem) {
+    return OMITTED_LINE;
+  }
+  const qty = isSameUnit(catalogItem.unit, requestedItem.unit)
+    ? formatQuantity(requestedItem.qty)
+    : '';
+  return { catalogItem, qty, unit_kobo: formatAmountInput(catalogItem.price_kobo) };
+}
+
+/** The server suggests the item of `line` unless it has been deleted. */
+function copyQuotedLine(line, suggestedItems) {
+  const catalogItem = suggestedItems.find(item => item.id === line?.catalog_item_id);
+  if (!catalogItem) {
+    return OMITTED_LINE;
+  }
+  return {
+    catalogItem,
+    qty: formatQuantity(line.qty),
+    unit_kobo: formatAmountInput(line.unit_kobo),
   };
 }
 

@@ -9,7 +9,6 @@ import {
   DetailRow,
   Divider,
   IconButton,
-  PhotoStrip,
   Row,
 } from '../../components';
 import { usePlatform } from '../../platform/PlatformContext';
@@ -32,7 +31,6 @@ export function OrderDeliveryCard({ order }) {
       {dates.map(date => (
         <DetailRow key={date.label} {...date} />
       ))}
-      {order.delivery_photo && <PhotoStrip photos={[order.delivery_photo]} size={120} />}
     </Card>
   );
 }

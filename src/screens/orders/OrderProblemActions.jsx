@@ -34,7 +34,7 @@ export function OrderProblemActions({ order }) {
             icon="scale-balance"
             tone="danger"
             title="Raise dispute"
-            subtitle="Freeze the money until Ulofix decides"
+            subtitle="Ask Ulofix to decide"
             onPress={() => navigation.navigate('RaiseDispute', { escrowId: order.escrow.id })}
           />
         )}

@@ -1,4 +1,4 @@
-import { AppText, Card, Row, StatusPill, Stepper } from '../../components';
+import { AppText, Card, PhotoStrip, Row, StatusPill, Stepper } from '../../components';
 import { formatDay } from '../../utils/dates';
 import { ORDER_STATUSES, ORDER_STEPS } from './orderStatuses';
 
@@ -18,6 +18,14 @@ export function OrderStatusCard({ order }) {
       </AppText>
       {stepIndex !== undefined && <Stepper steps={ORDER_STEPS} currentIndex={stepIndex} />}
       {Boolean(message) && <AppText variant="caption">{message}</AppText>}
+      {order.delivery_photo && (
+        <Row gap="md">
+          <PhotoStrip photos={[order.delivery_photo]} size={64} />
+          <AppText variant="label" isFlexible>
+            Photo of the delivery
+          </AppText>
+        </Row>
+      )}
     </Card>
   );
 }

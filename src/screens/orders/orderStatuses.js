@@ -1,4 +1,4 @@
-export const ORDER_STEPS = ['Paid', 'Dispatched', 'Delivered', 'Received'];
+export const ORDER_STEPS = ['Payment', 'Dispatch', 'Delivery', 'Confirm'];
 
 /**
  * `stepIndex` is the next of `ORDER_STEPS`, and is absent when the order has left that sequence.
