@@ -12,7 +12,10 @@ test('a disputed order is settled by a split in the back office', async ({
   const page = await openApp(buyer, `/orders/${orderId}`);
 
   await getButton(page, 'Raise dispute').click();
-  RAISE;
+  await getField(page, 'What went wrong?').fill('Two bags were wet and had set.');
+  await getButton(page, 'Send dispute').click();
+  await getButton(page, 'Freeze payment').click();
+  await expect.poll(async () => (await buyer.get(`/orders/${orderId}`)).status).toBe('disputed');
   await resolveDispute(await openBackOffice(), escrow.title, {
     refund: '19,000',
     note: 'Two of the five bags are refunded.',
