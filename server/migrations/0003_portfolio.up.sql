@@ -121,6 +121,7 @@ CREATE TABLE leases (
     property_id uuid NOT NULL REFERENCES properties,
     tenant_user_id uuid REFERENCES users,
     invite_email text NOT NULL,
+    offplatform_tenant_name text NOT NULL DEFAULT '' CHECK (offplatform_tenant_name = '' OR tenant_user_id IS NULL),
     rent_kobo bigint NOT NULL CHECK (rent_kobo > 0),
     rent_cycle text NOT NULL CHECK (rent_cycle IN ('monthly', 'yearly')),
     start_date date NOT NULL,

@@ -13,14 +13,14 @@ type Arrears struct {
 	LeaseID    uuid.UUID
 	PropertyID uuid.UUID
 	UnitLabel  string
-	// TenantName is the invited email until the tenant accepts, and empty if there is none.
+	// TenantName is the invited email if no name is known, and empty after the tenant's erasure.
 	TenantName  string
 	ArrearsKobo money.Kobo
 }
 
 const listArrearsSQL = `
 	SELECT leases.id AS lease_id, leases.property_id, label AS unit_label,
-		coalesce(nullif(users.name, ''), invite_email) AS tenant_name, arrears_kobo
+		coalesce(nullif(users.name, ''), nullif(offplatform_tenant_name, ''), invite_email) AS tenant_name, arrears_kobo
 	FROM leases
 	JOIN units ON units.id = unit_id
 	LEFT JOIN users ON users.id = tenant_user_id

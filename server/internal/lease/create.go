@@ -22,13 +22,17 @@ const (
 
 var errTooManyLeases = apperror.NewConflict("too_many_leases", fmt.Sprintf("A unit can have up to %d leases. Add a new unit to continue.", maxLeasesPerUnit))
 
-// CreateLease lets unitID and invites its tenant. A lease whose dates have passed is stored as ended, with no invitation.
+// CreateLease lets unitID and invites its tenant, if they have an email.
+// A lease whose dates have passed is stored as ended, with no invitation.
 func (s *Service) CreateLease(ctx context.Context, userID, unitID uuid.UUID, request api.CreateLeaseRequest) (api.Lease, error) {
-	email, err := user.NormalizeEmail("invite_email", request.InviteEmail)
-	if err != nil {
+	lease := Lease{
+		ID:     database.ResolveID(request.ID),
+		UnitID: unitID,
+		Terms:  Terms{RentKobo: request.RentKobo, RentCycle: request.RentCycle, StartDate: request.StartDate, EndDate: request.EndDate},
+	}
+	if err := lease.setTenantDetails(lo.EmptyableToPtr(request.InviteEmail), request.OffplatformTenantName); err != nil {
 		return api.Lease{}, err
 	}
-	terms := Terms{RentKobo: request.RentKobo, RentCycle: request.RentCycle, StartDate: request.StartDate, EndDate: request.EndDate}
 	return database.RunCommand(ctx, s.DB, func(tx *database.Session) (api.Lease, error) {
 		if _, err := user.LockActiveUser(tx, userID); err != nil {
 			return api.Lease{}, err
@@ -40,7 +44,7 @@ func (s *Service) CreateLease(ctx context.Context, userID, unitID uuid.UUID, req
 		if unit.ArchivedAt != nil {
 			return api.Lease{}, property.ErrUnitArchived
 		}
-		lease := Lease{ID: database.ResolveID(request.ID), UnitID: unitID, PropertyID: unit.PropertyID, InviteEmail: email, Terms: terms}
+		lease.PropertyID = unit.PropertyID
 		if err := createUnlessReplayed(tx, userID, lease); err != nil {
 			return api.Lease{}, err
 		}
@@ -77,12 +81,13 @@ func createLease(tx *database.Session, userID uuid.UUID, lease Lease) error {
 func (s *Service) RenewLease(ctx context.Context, userID, leaseID uuid.UUID, request api.RenewLeaseRequest) (api.Lease, error) {
 	return s.runAction(ctx, userID, leaseID, api.LeaseActionRenew, func(tx *database.Session, previous *leaseRow) (uuid.UUID, error) {
 		renewal := Lease{
-			ID:           database.NewID(),
-			UnitID:       previous.UnitID,
-			PropertyID:   previous.PropertyID,
-			TenantUserID: previous.TenantUserID,
-			InviteEmail:  previous.InviteEmail,
-			Terms:        Terms{RentKobo: request.RentKobo, RentCycle: request.RentCycle, StartDate: previous.EndDate.AddDays(1), EndDate: request.EndDate},
+			ID:                    database.NewID(),
+			UnitID:                previous.UnitID,
+			PropertyID:            previous.PropertyID,
+			TenantUserID:          previous.TenantUserID,
+			InviteEmail:           previous.InviteEmail,
+			OffplatformTenantName: previous.OffplatformTenantName,
+			Terms:                 Terms{RentKobo: request.RentKobo, RentCycle: request.RentCycle, StartDate: previous.EndDate.AddDays(1), EndDate: request.EndDate},
 		}
 		if err := createLease(tx, userID, renewal); err != nil {
 			return uuid.Nil, err
@@ -93,7 +98,7 @@ func (s *Service) RenewLease(ctx context.Context, userID, leaseID uuid.UUID, req
 
 // ImportLeases stores leases and invites their tenants, in a few statements for each thousand.
 // The caller locks userID and the properties, authorizes, and sets ID, UnitID, PropertyID, Terms and
-// optionally InviteEmail (normalized) and PaidKobo, which becomes one payment.
+// optionally InviteEmail (normalized), OffplatformTenantName and PaidKobo, which becomes one payment.
 func ImportLeases(tx *database.Session, userID uuid.UUID, leases []Lease) error {
 	if err := insertLeases(tx, leases); err != nil {
 		return err

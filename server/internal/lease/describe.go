@@ -22,6 +22,9 @@ type leaseRow struct {
 	Address           string
 	IsArchived        bool
 	LandlordName      string
+	ContactID         uuid.UUID
+	ContactName       string
+	ContactPhone      string
 	TenantName        string
 	TenantPhone       string
 	InvitationID      *uuid.UUID
@@ -38,7 +41,8 @@ type leaseRow struct {
 // next_due_date skips the periods that are paid in advance.
 const leaseColumnsSQL = `leases.*, units.label AS unit_label, address,
 	coalesce(units.archived_at, properties.archived_at) IS NOT NULL AS is_archived,
-	coalesce(offplatform_owner_name, (SELECT name FROM users WHERE id = owner_user_id)) AS landlord_name,
+	coalesce(offplatform_owner_name, (SELECT name FROM users WHERE id = properties.owner_user_id)) AS landlord_name,
+	contacts.id AS contact_id, contacts.name AS contact_name, contacts.phone AS contact_phone,
 	tenants.name AS tenant_name, tenants.phone AS tenant_phone,
 	invitations.id AS invitation_id, invitations.status AS invitation_status,
 	is_lease_current(leases, @today) AS is_current, is_lease_expiring(leases, @today) AS is_expiring,
@@ -53,6 +57,7 @@ func selectRows(session *database.Session, viewerID uuid.UUID) *gorm.DB {
 		Select(leaseColumnsSQL, sql.Named("today", session.GetToday()), sql.Named("viewer_id", viewerID)).
 		Joins(`JOIN units ON units.id = unit_id
 			JOIN properties ON properties.id = leases.property_id
+			JOIN users AS contacts ON contacts.id = coalesce((SELECT owner_user_id FROM orgs WHERE id = manager_org_id), owner_user_id)
 			LEFT JOIN users AS tenants ON tenants.id = tenant_user_id
 			LEFT JOIN invitations ON lease_id = leases.id AND is_open`)
 }
@@ -67,28 +72,30 @@ func getVisibleRow(session *database.Session, userID, leaseID uuid.UUID) (*lease
 
 func (row *leaseRow) toAPI(today calendar.Date) api.Lease {
 	described := api.Lease{
-		ID:               row.ID,
-		UnitID:           row.UnitID,
-		UnitLabel:        row.UnitLabel,
-		PropertyID:       row.PropertyID,
-		Address:          row.Address,
-		LandlordName:     user.NewPerson(uuid.Nil, row.LandlordName).Name,
-		TenantUserID:     row.TenantUserID,
-		InviteEmail:      row.InviteEmail,
-		InvitationID:     row.InvitationID,
-		InvitationStatus: row.InvitationStatus,
-		RentKobo:         row.RentKobo,
-		RentCycle:        row.RentCycle,
-		StartDate:        row.StartDate,
-		EndDate:          row.EndDate,
-		Status:           lo.Ternary(row.hasEnded(today), api.LeaseStatusEnded, row.Status),
-		IsCancelled:      row.IsCancelled,
-		IsExpiring:       row.IsExpiring,
-		DueKobo:          row.DueKobo,
-		PaidKobo:         row.PaidKobo,
-		ArrearsKobo:      row.ArrearsKobo,
-		NextDueDate:      row.NextDueDate,
-		AllowedActions:   row.listAllowedActions(today),
+		ID:                    row.ID,
+		UnitID:                row.UnitID,
+		UnitLabel:             row.UnitLabel,
+		PropertyID:            row.PropertyID,
+		Address:               row.Address,
+		LandlordName:          user.NewPerson(uuid.Nil, row.LandlordName).Name,
+		LandlordContact:       new(user.NewContact(row.ContactID, row.ContactName, row.ContactPhone)),
+		OffplatformTenantName: lo.EmptyableToPtr(row.OffplatformTenantName),
+		TenantUserID:          row.TenantUserID,
+		InviteEmail:           row.InviteEmail,
+		InvitationID:          row.InvitationID,
+		InvitationStatus:      row.InvitationStatus,
+		RentKobo:              row.RentKobo,
+		RentCycle:             row.RentCycle,
+		StartDate:             row.StartDate,
+		EndDate:               row.EndDate,
+		Status:                lo.Ternary(row.hasEnded(today), api.LeaseStatusEnded, row.Status),
+		IsCancelled:           row.IsCancelled,
+		IsExpiring:            row.IsExpiring,
+		DueKobo:               row.DueKobo,
+		PaidKobo:              row.PaidKobo,
+		ArrearsKobo:           row.ArrearsKobo,
+		NextDueDate:           row.NextDueDate,
+		AllowedActions:        row.listAllowedActions(today),
 	}
 	if row.TenantUserID != nil {
 		described.Tenant = new(user.NewContact(*row.TenantUserID, row.TenantName, row.TenantPhone))

@@ -1,6 +1,7 @@
 package lease
 
 import (
+	"cmp"
 	"context"
 
 	"github.com/google/uuid"
@@ -28,7 +29,8 @@ func (s *Service) EndLease(ctx context.Context, userID, leaseID uuid.UUID, reque
 		}
 		var renewals []*leaseRow
 		err := selectRows(tx, userID).Where(isOpenSQL, tx.GetToday()).
-			Where("unit_id = ? AND start_date > ? AND invite_email = nullif(?, '')", row.UnitID, row.EndDate, row.InviteEmail).
+			Where("unit_id = ? AND start_date > ?", row.UnitID, row.EndDate).
+			Where("coalesce(nullif(invite_email, ''), nullif(offplatform_tenant_name, '')) = ?", cmp.Or(row.InviteEmail, row.OffplatformTenantName)).
 			Find(&renewals).Error
 		if err != nil {
 			return uuid.Nil, err
@@ -78,7 +80,8 @@ func CancelInvitedLease(tx *database.Session, userID, leaseID uuid.UUID) error {
 
 // An erased tenant's lease continues like that of a tenant who never joined.
 const eraseTenantSQL = `
-	UPDATE leases SET invite_email = '', tenant_user_id = NULL, status = CASE status WHEN 'active' THEN 'invited' ELSE status END
+	UPDATE leases SET invite_email = '', offplatform_tenant_name = '', tenant_user_id = NULL,
+		status = CASE status WHEN 'active' THEN 'invited' ELSE status END
 	WHERE tenant_user_id = ? OR invite_email = ?`
 
 // EraseUser takes account off its leases, and ends the leases on the properties that its erasure archives.

@@ -21,8 +21,10 @@ type Lease struct {
 	UnitID       uuid.UUID
 	PropertyID   uuid.UUID
 	TenantUserID *uuid.UUID
-	// InviteEmail is empty after the tenant's erasure, or if an import had none.
+	// InviteEmail is empty for a tenant who was not invited, and after the tenant's erasure.
 	InviteEmail string
+	// OffplatformTenantName is optional. It is cleared on acceptance, when the account supplies the name.
+	OffplatformTenantName string
 	Terms
 	Status api.LeaseStatus
 	// IsCancelled marks an ended lease that never took effect, and so owes nothing.

@@ -1,13 +1,40 @@
 package lease
 
 import (
+	"strings"
+
 	"github.com/google/uuid"
 
 	"ulofix/server/api"
+	"ulofix/server/internal/apperror"
 	"ulofix/server/internal/database"
 	"ulofix/server/internal/invitation"
 	"ulofix/server/internal/user"
 )
+
+var (
+	errTenantAccepted = apperror.NewConflict("tenant_has_accepted", "The tenant has accepted, so their name and email cannot change.")
+	errTenantUnknown  = apperror.NewInvalidField("tenant_required", "offplatform_tenant_name", "Enter the tenant's name or email.")
+)
+
+// setTenantDetails changes whichever of email and name is not nil.
+func (l *Lease) setTenantDetails(email, name *string) (err error) {
+	if l.TenantUserID != nil && (email != nil || name != nil) {
+		return errTenantAccepted
+	}
+	if name != nil {
+		l.OffplatformTenantName = strings.TrimSpace(*name)
+	}
+	if email != nil {
+		if l.InviteEmail, err = user.NormalizeEmail("invite_email", *email); err != nil {
+			return err
+		}
+	}
+	if l.InviteEmail == "" && l.OffplatformTenantName == "" {
+		return errTenantUnknown
+	}
+	return nil
+}
 
 func (l *Lease) needsInvitation() bool {
 	return l.Status == api.LeaseStatusInvited && l.InviteEmail != ""
@@ -43,7 +70,7 @@ func ActivateLease(tx *database.Session, userID, leaseID uuid.UUID) error {
 	if lease.hasEnded(tx.GetToday()) {
 		return errEnded
 	}
-	lease.TenantUserID, lease.Status = &userID, api.LeaseStatusActive
+	lease.TenantUserID, lease.OffplatformTenantName, lease.Status = &userID, "", api.LeaseStatusActive
 	return saveLease(tx, lease)
 }
 

@@ -7,16 +7,12 @@ import (
 	"github.com/samber/lo"
 
 	"ulofix/server/api"
-	"ulofix/server/internal/apperror"
 	"ulofix/server/internal/calendar"
 	"ulofix/server/internal/database"
 	"ulofix/server/internal/invitation"
-	"ulofix/server/internal/user"
 )
 
-var errTenantAccepted = apperror.NewInvalidField("tenant_has_accepted", "invite_email", "The tenant has accepted, so the email cannot change.")
-
-// UpdateLease corrects the terms of leaseID for its whole length, or the email of a tenant who has not accepted.
+// UpdateLease corrects the terms of leaseID for its whole length, or the details of a tenant who has not accepted.
 func (s *Service) UpdateLease(ctx context.Context, userID, leaseID uuid.UUID, request api.UpdateLeaseRequest) (api.Lease, error) {
 	return s.runAction(ctx, userID, leaseID, api.LeaseActionEdit, func(tx *database.Session, stored *leaseRow) (uuid.UUID, error) {
 		lease, err := applyCorrections(stored.Lease, request, tx.GetToday())
@@ -37,15 +33,8 @@ func (s *Service) UpdateLease(ctx context.Context, userID, leaseID uuid.UUID, re
 }
 
 func applyCorrections(lease Lease, request api.UpdateLeaseRequest, today calendar.Date) (Lease, error) {
-	if request.InviteEmail != nil {
-		email, err := user.NormalizeEmail("invite_email", *request.InviteEmail)
-		if err != nil {
-			return lease, err
-		}
-		if lease.TenantUserID != nil && email != lease.InviteEmail {
-			return lease, errTenantAccepted
-		}
-		lease.InviteEmail = email
+	if err := lease.setTenantDetails(request.InviteEmail, request.OffplatformTenantName); err != nil {
+		return lease, err
 	}
 	lease.RentKobo = lo.FromPtrOr(request.RentKobo, lease.RentKobo)
 	lease.RentCycle = lo.FromPtrOr(request.RentCycle, lease.RentCycle)
@@ -60,7 +49,8 @@ func applyCorrections(lease Lease, request api.UpdateLeaseRequest, today calenda
 // saveLease stores a change to lease, whose property must be locked, and updates what depends on it.
 func saveLease(tx *database.Session, lease *Lease) error {
 	err := tx.Model(lease).
-		Select("tenant_user_id", "invite_email", "rent_kobo", "rent_cycle", "start_date", "end_date", "status", "is_cancelled", "is_expiry_reminded").
+		Select("tenant_user_id", "invite_email", "offplatform_tenant_name",
+			"rent_kobo", "rent_cycle", "start_date", "end_date", "status", "is_cancelled", "is_expiry_reminded").
 		Updates(lease).Error
 	if err != nil {
 		return translateConstraintError(err)

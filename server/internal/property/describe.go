@@ -53,7 +53,8 @@ const matchesSearchSQL = `properties.name ILIKE @pattern OR address ILIKE @patte
 	OR (SELECT bool_or(` + MatchesTenantSQL + `) FROM leases WHERE property_id = properties.id AND status <> 'ended')`
 
 // MatchesTenantSQL is true for a row of leases whose tenant's email or name matches @pattern.
-const MatchesTenantSQL = "(invite_email ILIKE @pattern OR (SELECT name FROM users WHERE id = tenant_user_id) ILIKE @pattern)"
+const MatchesTenantSQL = `(invite_email ILIKE @pattern OR offplatform_tenant_name ILIKE @pattern
+	OR (SELECT name FROM users WHERE id = tenant_user_id) ILIKE @pattern)`
 
 func selectVisible(session *database.Session, userID uuid.UUID) *gorm.DB {
 	return session.Table("property_access").Joins("JOIN properties ON properties.id = property_id").Where("user_id = ?", userID)

@@ -172,3 +172,44 @@ func TestTenantCannotSeeThePropertyOrItsOtherTenants(t *testing.T) {
 
 	requireNoAccess(t, neighbour, tenancy)
 }
+
+func TestTenantWithoutEmailIsKnownByName(t *testing.T) {
+	t.Parallel()
+	fixture := createVacancy(t)
+	request := fixture.server.BuildLeaseRequest(t, "")
+	request.OffplatformTenantName = new(" Mama Nkechi ")
+
+	actual := fixture.createLease(t, request)
+
+	require.Equal(t, new("Mama Nkechi"), actual.OffplatformTenantName)
+	require.Nil(t, actual.InvitationID)
+}
+
+func TestCreateLeaseRequiresTenantNameOrEmail(t *testing.T) {
+	t.Parallel()
+	fixture := createVacancy(t)
+
+	require.Equal(t, "tenant_required", fixture.postLease(t, fixture.server.BuildLeaseRequest(t, "")).Error.Code)
+}
+
+func TestAcceptanceClearsTheTypedTenantName(t *testing.T) {
+	t.Parallel()
+	fixture := createVacancy(t)
+	request := fixture.buildMonthlyRequest(t)
+	request.OffplatformTenantName = new("Mama Nkechi")
+
+	tenant, accepted := fixture.createAcceptedLease(t, request)
+
+	require.Nil(t, getLeaseDetail(t, tenant, accepted.ID).Lease.OffplatformTenantName)
+}
+
+func TestTenantsContactIsTheHiredManagerOrElseTheOwner(t *testing.T) {
+	t.Parallel()
+	server := testserver.New(t)
+	tenancy := server.CreateTenancy(t)
+	require.Equal(t, &tenancy.Landlord.Phone, getLeaseDetail(t, tenancy.Tenant, tenancy.Lease.ID).Lease.LandlordContact.Phone)
+
+	manager, _ := server.HireManager(t, tenancy.Landlord, tenancy.Property.ID)
+
+	require.Equal(t, &manager.Phone, getLeaseDetail(t, tenancy.Tenant, tenancy.Lease.ID).Lease.LandlordContact.Phone)
+}

@@ -8,8 +8,8 @@ import { FormScreen, Notice, QueryGate, useZodForm } from '../../components';
 import { useStableId } from '../../hooks/useStableId';
 import { addToDate, formatDate, getToday } from '../../utils/dates';
 import { getPropertyTitle } from '../portfolio/propertyCopy';
-import { RentFields, TenantEmailField, TermFields } from './LeaseFields';
-import { getDefaultEndDate, newLeaseSchema } from './leaseSchemas';
+import { RentFields, TenantFields, TermFields } from './LeaseFields';
+import { getDefaultEndDate, leaseSchema } from './leaseSchemas';
 
 export function AddLeaseScreen({ route }) {
   const query = useUnit(route.params.unitId);
@@ -20,7 +20,7 @@ function AddLeaseForm({ unit, property, leases }) {
   const navigation = useNavigation();
   const id = useStableId();
   const create = useCreateLease(unit.id);
-  const form = useZodForm(newLeaseSchema, buildDefaultValues(leases));
+  const form = useZodForm(leaseSchema, buildDefaultValues(leases));
   const startDate = useWatch({ control: form.control, name: 'start_date' });
   const { getFieldState, setValue } = form;
 
@@ -35,11 +35,11 @@ function AddLeaseForm({ unit, property, leases }) {
     <FormScreen
       subtitle={`${unit.label}, ${getPropertyTitle(property)}`}
       form={form}
-      submitLabel="Save and invite"
+      submitLabel="Save lease"
       onSubmit={values => create.mutateAsync({ id, ...values })}
       onSuccess={lease => navigation.replace('LeaseDetail', { leaseId: lease.id })}
     >
-      <TenantEmailField hint="You can track rent even if they never join Ulofix." />
+      <TenantFields emailHint="We invite them. Leave it empty to only track rent." />
       <RentFields />
       <TermFields />
       {startDate < getToday() && (
@@ -56,6 +56,7 @@ function buildDefaultValues(leases) {
   const lastOpenLease = leases.find(lease => lease.status !== 'ended');
   const startDate = lastOpenLease ? addToDate(lastOpenLease.end_date, { days: 1 }) : getToday();
   return {
+    offplatform_tenant_name: '',
     invite_email: '',
     rent_kobo: '',
     rent_cycle: 'yearly',

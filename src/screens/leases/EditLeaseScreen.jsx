@@ -4,8 +4,8 @@ import { useLease, useUpdateLease } from '../../api/leases';
 import { FormScreen, Notice, QueryGate, useZodForm } from '../../components';
 import { formatAmountInput } from '../../utils/money';
 import { formatUnitAddress } from './leaseCopy';
-import { RentFields, TenantEmailField, TermFields } from './LeaseFields';
-import { correctedLeaseSchema } from './leaseSchemas';
+import { RentFields, TenantFields, TermFields } from './LeaseFields';
+import { selectCorrectionSchema } from './leaseSchemas';
 
 export function EditLeaseScreen({ route }) {
   const query = useLease(route.params.leaseId);
@@ -15,7 +15,8 @@ export function EditLeaseScreen({ route }) {
 function EditLeaseForm({ lease }) {
   const navigation = useNavigation();
   const update = useUpdateLease(lease.id);
-  const form = useZodForm(correctedLeaseSchema, {
+  const form = useZodForm(selectCorrectionSchema(lease), {
+    offplatform_tenant_name: lease.offplatform_tenant_name ?? '',
     invite_email: lease.invite_email,
     rent_kobo: formatAmountInput(lease.rent_kobo),
     rent_cycle: lease.rent_cycle,
@@ -32,7 +33,7 @@ function EditLeaseForm({ lease }) {
       onSuccess={() => navigation.goBack()}
     >
       <Notice message="A correction applies from the lease's first day. To raise the rent, renew the lease instead." />
-      {!lease.tenant && <TenantEmailField hint="If you change it, we invite the new address." />}
+      {!lease.tenant && <TenantFields emailHint="If you change it, we invite the new address." />}
       <RentFields />
       <TermFields />
     </FormScreen>

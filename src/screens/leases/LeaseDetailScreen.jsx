@@ -12,6 +12,7 @@ import {
   Section,
   StatusPill,
 } from '../../components';
+import { getVisibleData } from '../../components/screen/StateViews';
 import { formatDate } from '../../utils/dates';
 import { LeaseActions } from './LeaseActions';
 import { describeLeaseStatus, formatRent, getTenantName } from './leaseCopy';
@@ -37,7 +38,7 @@ export function LeaseDetailScreen({ route }) {
     return actions.includes('report_issue') && <ReportLeaseIssueButton lease={detail.lease} />;
   }
 
-  const lease = query.data?.lease;
+  const lease = getVisibleData(query)?.lease;
   return (
     <QueryScreen
       query={query}
@@ -63,11 +64,16 @@ function LeaseDetail({ detail }) {
   const isTenant = useCurrentUser().id === lease.tenant_user_id;
   return (
     <>
-      {lease.tenant && !isTenant && (
-        <RowGroup>
-          <ContactRow contact={lease.tenant} subtitle={lease.invite_email} />
-        </RowGroup>
-      )}
+      <RowGroup>
+        {isTenant ? (
+          <ContactRow contact={lease.landlord_contact} subtitle="Your contact for this home" />
+        ) : (
+          <ContactRow
+            contact={lease.tenant ?? { name: getTenantName(lease) }}
+            subtitle={lease.tenant ? lease.invite_email : 'Tenant'}
+          />
+        )}
+      </RowGroup>
       <LeaseNotices lease={lease} />
       {!lease.is_cancelled && <RentBalanceCard lease={lease} isTenant={isTenant} />}
       {payments.length > 0 && (
@@ -83,7 +89,6 @@ function LeaseDetail({ detail }) {
           <DetailRow label="First day" value={formatDate(lease.start_date)} />
           <DetailRow label="Last day" value={formatDate(lease.end_date)} />
           <DetailRow label="Landlord" value={lease.landlord_name} />
-          {!lease.tenant && <DetailRow label="Tenant" value={getTenantName(lease)} />}
         </Card>
       </Section>
       {lease.allowed_actions.includes('edit') && <LeaseActions lease={lease} />}

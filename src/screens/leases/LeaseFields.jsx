@@ -1,21 +1,37 @@
 import { useWatch } from 'react-hook-form';
 
-import { AmountField, DateField, EmailField, Row, SegmentedField } from '../../components';
+import {
+  AmountField,
+  DateField,
+  EmailField,
+  Row,
+  SegmentedField,
+  TextField,
+} from '../../components';
 
 const RENT_CYCLE_OPTIONS = [
   { value: 'yearly', label: 'Yearly' },
   { value: 'monthly', label: 'Monthly' },
 ];
 
-export function TenantEmailField({ hint }) {
+export function TenantFields({ emailHint }) {
   return (
-    <EmailField
-      name="invite_email"
-      label="Tenant's email"
-      hint={hint}
-      autoComplete="off"
-      nextName="rent_kobo"
-    />
+    <>
+      <TextField
+        name="offplatform_tenant_name"
+        label="Tenant's name"
+        autoCapitalize="words"
+        autoComplete="off"
+        nextName="invite_email"
+      />
+      <EmailField
+        name="invite_email"
+        label="Tenant's email"
+        hint={emailHint}
+        autoComplete="off"
+        nextName="rent_kobo"
+      />
+    </>
   );
 }
 

@@ -38,7 +38,11 @@ export function LeaseNotices({ lease }) {
           tone="warning"
           icon="calendar-alert-outline"
           title={`Ends on ${formatDate(lease.end_date)}`}
-          message={isAllowed('renew') ? undefined : 'To stay on, ask your landlord to renew it.'}
+          message={
+            isAllowed('renew')
+              ? 'Renew it, or line up the next tenant.'
+              : 'To stay on, ask your landlord to renew it.'
+          }
           actions={isAllowed('renew') ? [renewAction] : []}
         />
       )}

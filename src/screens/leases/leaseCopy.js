@@ -15,9 +15,14 @@ export function formatUnitAddress(lease) {
   return `${lease.unit_label}, ${lease.address}`;
 }
 
-/** The email is empty for a tenant who was imported without one, or whose account was erased. */
+/** A lease has no name or email after its tenant's account is erased. */
 export function getTenantName(lease) {
-  return lease.tenant?.name || lease.invite_email || 'Tenant not on Ulofix';
+  return (
+    lease.tenant?.name ||
+    lease.offplatform_tenant_name ||
+    lease.invite_email ||
+    'Tenant not on Ulofix'
+  );
 }
 
 export function hasLeaseBegun(lease) {

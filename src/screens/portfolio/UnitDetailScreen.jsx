@@ -2,6 +2,7 @@ import { useState } from 'react';
 
 import { useArchiveUnit, useRestoreUnit, useUnit } from '../../api/properties';
 import { Button, ListRow, QueryScreen, RowGroup, Section } from '../../components';
+import { getVisibleData } from '../../components/screen/StateViews';
 import { LeaseCard } from '../leases/LeaseCard';
 import { getTenantName } from '../leases/leaseCopy';
 import { ArchivedNotice, ArchiveRow } from './ArchiveControls';
@@ -12,6 +13,7 @@ import { RenameUnitSheet } from './UnitSheets';
 export function UnitDetailScreen({ navigation, route }) {
   const { unitId } = route.params;
   const query = useUnit(unitId);
+  const loaded = getVisibleData(query);
 
   function renderFooter({ unit, property }) {
     if (unit.is_archived || !property.allowed_actions.includes('manage_units')) {
@@ -30,8 +32,8 @@ export function UnitDetailScreen({ navigation, route }) {
   return (
     <QueryScreen
       query={query}
-      title={query.data?.unit.label}
-      subtitle={query.data && getPropertyTitle(query.data.property)}
+      title={loaded?.unit.label}
+      subtitle={loaded && getPropertyTitle(loaded.property)}
       renderFooter={renderFooter}
     >
       {detail => <UnitDetail {...detail} />}

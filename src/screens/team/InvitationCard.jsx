@@ -16,7 +16,7 @@ import { formatRent, formatTerm } from '../leases/leaseCopy';
 import { formatPropertyCount, ORG_ROLES } from './teamCopy';
 
 const INVITATION_KINDS = {
-  tenant: { icon: 'key-outline', offer: 'invites you to your lease at', role: 'client' },
+  tenant: { icon: 'key-outline', offer: 'sent you a lease for', role: 'client' },
   team_member: {
     icon: 'account-group-outline',
     offer: 'invites you to work with',

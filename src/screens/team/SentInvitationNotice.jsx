@@ -40,8 +40,8 @@ export function SentInvitationNotice({
     <Notice
       tone={isDeclined ? 'warning' : 'info'}
       icon={isDeclined ? 'email-remove-outline' : 'email-fast-outline'}
-      title={isDeclined ? `${email} declined` : `Waiting for ${email}`}
-      message={message}
+      title={isDeclined ? 'Invitation declined' : 'Waiting for an answer'}
+      message={`${email}\n${message}`}
       actions={canRevoke ? [resendAction, revokeAction] : [resendAction]}
     />
   );
