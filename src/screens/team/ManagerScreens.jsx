@@ -1,12 +1,11 @@
-import { useNavigation } from '@react-navigation/native';
 import { z } from 'zod';
 
 import { useInviteManager } from '../../api/invitations';
 import { useRemoveManager, useUpdateManager } from '../../api/team';
-import { ContactRow, EmailField, FormScreen, Notice, RowGroup, useZodForm } from '../../components';
+import { EmailField, FormScreen, Notice, useZodForm } from '../../components';
 import { emailSchema } from '../../utils/schemas';
+import { EditAccessForm } from './EditAccessForm';
 import { PropertyPickerField } from './PropertyPickerField';
-import { RemoveAccessButton } from './RemoveAccessButton';
 import { TeamEntryGate } from './TeamEntryGate';
 
 const OWNED_FILTERS = { owned: true };
@@ -53,25 +52,20 @@ export function EditManagerScreen({ route }) {
 }
 
 function ManagerForm({ manager: { org, contact, property_ids: propertyIds } }) {
-  const navigation = useNavigation();
   const form = useZodForm(scopeSchema, { property_ids: propertyIds });
   const update = useUpdateManager(org.id);
   const remove = useRemoveManager(org.id);
   return (
-    <FormScreen
+    <EditAccessForm
       form={form}
-      submitLabel="Save changes"
-      successMessage="Properties updated."
-      onSubmit={update.mutateAsync}
-      onSuccess={() => navigation.goBack()}
-      isGuarded={remove.isIdle || remove.isError}
+      contact={contact}
+      contactSubtitle={org.name === contact.name ? 'Manager' : org.name}
+      removeLabel="End management"
+      onSave={update.mutateAsync}
+      onRemove={remove.mutateAsync}
     >
-      <RowGroup>
-        <ContactRow contact={contact} subtitle={org.name === contact.name ? 'Manager' : org.name} />
-      </RowGroup>
       <ScopeFields />
-      <RemoveAccessButton label="End management" name={org.name} onRemove={remove.mutateAsync} />
-    </FormScreen>
+    </EditAccessForm>
   );
 }
 

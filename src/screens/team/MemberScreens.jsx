@@ -1,19 +1,11 @@
-import { useNavigation } from '@react-navigation/native';
 import { z } from 'zod';
 
 import { useInviteMember } from '../../api/invitations';
 import { useRemoveMember, useUpdateMember } from '../../api/team';
-import {
-  ChoiceListField,
-  ContactRow,
-  EmailField,
-  FormScreen,
-  RowGroup,
-  useZodForm,
-} from '../../components';
+import { ChoiceListField, EmailField, FormScreen, useZodForm } from '../../components';
 import { emailSchema } from '../../utils/schemas';
+import { EditAccessForm } from './EditAccessForm';
 import { PropertyPickerField } from './PropertyPickerField';
-import { RemoveAccessButton } from './RemoveAccessButton';
 import { ORG_ROLE_OPTIONS } from './teamCopy';
 import { TeamEntryGate } from './TeamEntryGate';
 
@@ -54,29 +46,20 @@ export function EditMemberScreen({ route }) {
 }
 
 function MemberForm({ orgId, member }) {
-  const navigation = useNavigation();
   const form = useZodForm(accessSchema, { role: member.role, property_ids: member.property_ids });
   const update = useUpdateMember(orgId, member.user.id);
   const remove = useRemoveMember(orgId, member.user.id);
   return (
-    <FormScreen
+    <EditAccessForm
       form={form}
-      submitLabel="Save changes"
-      successMessage="Access updated."
-      onSubmit={update.mutateAsync}
-      onSuccess={() => navigation.goBack()}
-      isGuarded={remove.isIdle || remove.isError}
+      contact={member.user}
+      contactSubtitle={member.email}
+      removeLabel="Remove from team"
+      onSave={update.mutateAsync}
+      onRemove={remove.mutateAsync}
     >
-      <RowGroup>
-        <ContactRow contact={member.user} subtitle={member.email} />
-      </RowGroup>
       <AccessFields orgId={orgId} />
-      <RemoveAccessButton
-        label="Remove from team"
-        name={member.user.name}
-        onRemove={remove.mutateAsync}
-      />
-    </FormScreen>
+    </EditAccessForm>
   );
 }
 
