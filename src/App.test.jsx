@@ -1,6 +1,6 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
-import { buildErrorResponse, buildUser, pressButton, pressControl } from './testing';
+import { buildErrorResponse, buildUser, fillField, pressButton, pressControl } from './testing';
 import { buildHome } from './testing/buildHome';
 import { renderApp } from './testing/renderApp';
 
@@ -65,4 +65,24 @@ test('adding a professional role opens its setup', async () => {
   await pressButton('Add role');
 
   expect(await screen.findByLabelText('Business name')).toBeOnTheScreen();
+});
+
+test('an app that was killed while waiting for a code reopens on the code screen', async () => {
+  const { platform } = await renderApp({
+    user: null,
+    responses: { 'POST /auth/signup': { signup_id: 'signup-1' } },
+  });
+  await pressButton('Create account');
+  await fillField('Email', 'ada@example.com');
+  await fillField('Password', 'long enough');
+  await pressControl('checkbox', 'Landlord');
+  await pressButton('Continue');
+  await screen.findByLabelText('6-digit code');
+  // Unmounting runs the cleanup that a killed process does not.
+  platform.storage.removeKey.mockImplementation(() => {});
+  await screen.unmountAsync();
+
+  await renderApp({ user: null, platform });
+
+  expect(await screen.findByText('We sent it to ada@example.com.')).toBeOnTheScreen();
 });

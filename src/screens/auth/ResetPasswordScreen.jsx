@@ -5,6 +5,7 @@ import { useSession } from '../../auth/SessionContext';
 import { FormScreen, Intro, PasswordField, useZodForm } from '../../components';
 import { newPasswordSchema } from '../../utils/schemas';
 import { CodeField, codeSchema, ResendCodePrompt } from './EmailCode';
+import { useResumableRoute } from './resumableRoute';
 
 const resetSchema = z.object({ code: codeSchema, password: newPasswordSchema });
 
@@ -14,6 +15,7 @@ export function ResetPasswordScreen({ route }) {
   const form = useZodForm(resetSchema, { code: '', password: '' });
   const startReset = useStartPasswordReset();
   const completeReset = useCompletePasswordReset();
+  useResumableRoute();
   return (
     <FormScreen
       form={form}

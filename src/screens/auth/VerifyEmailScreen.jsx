@@ -4,6 +4,7 @@ import { useResendSignupCode, useVerifySignup } from '../../api/auth';
 import { useSession } from '../../auth/SessionContext';
 import { FormScreen, Intro, useZodForm } from '../../components';
 import { CodeField, codeSchema, ResendCodePrompt } from './EmailCode';
+import { useResumableRoute } from './resumableRoute';
 
 const verifySchema = z.object({ code: codeSchema });
 
@@ -13,6 +14,7 @@ export function VerifyEmailScreen({ route }) {
   const form = useZodForm(verifySchema, { code: '' });
   const verifySignup = useVerifySignup();
   const resendCode = useResendSignupCode();
+  useResumableRoute();
   return (
     <FormScreen
       form={form}

@@ -4,6 +4,7 @@ import { SafeAreaView } from 'react-native-safe-area-context';
 import { useSession } from '../../auth/SessionContext';
 import { AppText, Button, Column, IconTile, Notice, Row, Wordmark } from '../../components';
 import { colors, spacing } from '../../theme';
+import { useResumeStoredRoute } from './resumableRoute';
 import { WelcomeIllustration } from './WelcomeIllustration';
 
 const BENEFITS = [
@@ -14,6 +15,7 @@ const BENEFITS = [
 
 export function WelcomeScreen({ navigation }) {
   const { hasExpired } = useSession();
+  useResumeStoredRoute();
   return (
     <SafeAreaView style={styles.screen}>
       <ScrollView contentContainerStyle={styles.content}>
