@@ -17,9 +17,11 @@ export function VisitSection({ visits }) {
             icon="calendar-check-outline"
             tone="info"
             title={formatDay(visit.starts_at)}
-            subtitle={visit.job_title}
             onPress={() => navigation.navigate('JobDetail', { jobId: visit.job_id })}
           >
+            <AppText variant="caption" numberOfLines={1}>
+              {visit.job_title}
+            </AppText>
             <AppText variant="label">{formatTimeRange(visit.starts_at, visit.ends_at)}</AppText>
           </ListRow>
         ))}
