@@ -10,10 +10,11 @@ export function joinParts(...parts) {
   return parts.filter(Boolean).join(' · ');
 }
 
-/** Returns the first letters of the first two words of name. */
+/** Returns the first letters of the first two words, skipping any such as `(Dr)` or `&`. */
 export function getInitials(name) {
-  const words = name.trim().split(/\s+/).slice(0, 2);
+  const words = name.split(/\s+/).filter(word => /^[^([{"'“‘&+.,/-]/.test(word));
   return words
+    .slice(0, 2)
     .map(word => Array.from(word)[0])
     .join('')
     .toUpperCase();
