@@ -62,4 +62,5 @@ export { Thumbnail } from './photos/Thumbnail';
 export { PagedList } from './screen/PagedList';
 export { QueryContent, QueryGate, QueryScreen } from './screen/QueryScreen';
 export { Screen } from './screen/Screen';
+export { ShowMoreButton } from './screen/ShowMoreButton';
 export { EmptyState, QueryFallback, Skeleton } from './screen/StateViews';

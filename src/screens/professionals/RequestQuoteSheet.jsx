@@ -8,6 +8,7 @@ import {
   Column,
   ErrorNotice,
   ListRow,
+  ShowMoreButton,
   useToast,
 } from '../../components';
 import { formatRelativeTime } from '../../utils/dates';
@@ -64,14 +65,7 @@ export function RequestQuoteSheet({ professional, onClose }) {
             }
           />
         ))}
-        {requests.hasNextPage && (
-          <Button
-            label="Show older"
-            variant="text"
-            isPending={requests.isFetchingNextPage}
-            onPress={requests.fetchNextPage}
-          />
-        )}
+        <ShowMoreButton query={requests} />
       </Column>
     </BottomSheet>
   );
