@@ -1,15 +1,16 @@
 package catalog
 
 import (
+	"cmp"
 	"context"
 	"strings"
 
 	"github.com/google/uuid"
 	"github.com/samber/lo"
-	"gorm.io/gorm"
 
 	"ulofix/server/api"
 	"ulofix/server/internal/database"
+	"ulofix/server/internal/professional"
 )
 
 type sortedItemRow struct {
@@ -26,26 +27,37 @@ var itemKeyset = database.Keyset[sortedItemRow, string]{
 // ListItems returns a catalogue by name: that of viewerID, or a verified supplier's.
 // A search matches the items whose name contains each of its words, in any order.
 func (s *Service) ListItems(ctx context.Context, viewerID uuid.UUID, params api.ListCatalogItemsParams) (api.CatalogItemPage, error) {
-	query := QueryItems(s.DB.NewSession(ctx), lo.FromPtrOr(params.SupplierID, viewerID)).Select("*, lower(name) AS lowercase_name")
+	session := s.DB.NewSession(ctx)
+	supplierID := lo.FromPtrOr(params.SupplierID, viewerID)
+	if isVisible, err := canViewCatalog(session, viewerID, supplierID); !isVisible {
+		return api.CatalogItemPage{Items: []api.CatalogItem{}}, err
+	}
+	query := QueryItems(session, supplierID).Select("*, lower(name) AS lowercase_name")
 	for word := range strings.FieldsSeq(lo.FromPtr(params.Search)) {
 		query = query.Where("name ILIKE ?", database.BuildContainsPattern(word))
 	}
-	rows, nextCursor, err := database.FindPage(filterByViewer(query, viewerID), database.NewPageRequest(params.Cursor, params.Limit), itemKeyset)
+	rows, nextCursor, err := database.FindPage(query, database.NewPageRequest(params.Cursor, params.Limit), itemKeyset)
 	items := lo.Map(rows, func(row sortedItemRow, _ int) api.CatalogItem { return row.ToAPI(s.Signer) })
 	return api.CatalogItemPage{Items: items, NextCursor: nextCursor}, err
 }
 
 // GetItem returns an item of viewerID or of a verified supplier.
 func (s *Service) GetItem(ctx context.Context, viewerID, itemID uuid.UUID) (api.CatalogItem, error) {
-	query := filterByViewer(s.DB.NewSession(ctx).Where("id = ? AND NOT is_deleted", itemID), viewerID)
-	item, err := database.GetRow[Item](query, ErrItemNotFound)
+	session := s.DB.NewSession(ctx)
+	item, err := database.GetRow[Item](session.Where("id = ? AND NOT is_deleted", itemID), ErrItemNotFound)
 	if err != nil {
 		return api.CatalogItem{}, err
+	}
+	if isVisible, err := canViewCatalog(session, viewerID, item.SupplierID); !isVisible {
+		return api.CatalogItem{}, cmp.Or[error](err, ErrItemNotFound)
 	}
 	return item.ToAPI(s.Signer), nil
 }
 
-func filterByViewer(items *gorm.DB, viewerID uuid.UUID) *gorm.DB {
-	return items.Where(`supplier_id = ? OR EXISTS (
-		SELECT FROM professional_profiles WHERE user_id = supplier_id AND kind = 'supplier' AND verification = 'verified')`, viewerID)
+func canViewCatalog(session *database.Session, viewerID, supplierID uuid.UUID) (bool, error) {
+	if viewerID == supplierID {
+		return true, nil
+	}
+	_, isVerified, err := professional.FindVerifiedProfile(session, supplierID, api.ProfessionalKindSupplier)
+	return isVerified, err
 }

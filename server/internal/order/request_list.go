@@ -20,18 +20,6 @@ const (
 	requestSummaryColumns = `material_requests.id, title, jsonb_array_length(material_requests.items) AS item_count,
 		material_requests.status, area_name, lat, lng, quote_count, material_requests.created_at`
 
-	// Each branch is sorted, so that PostgreSQL merges them and stops after one page.
-	nearbyRequestsSQL = `
-		(SELECT * FROM material_requests
-		WHERE ` + isOpenCondition + ` AND lat BETWEEN @min_lat AND @max_lat AND lng BETWEEN @min_lng AND @max_lng
-			AND distance_km(lat, lng, @lat, @lng) <= @radius_km
-		ORDER BY created_at DESC, id DESC)
-		UNION ALL
-		(SELECT * FROM material_requests
-		WHERE ` + isOpenCondition + ` AND id = ANY(ARRAY(SELECT request_id FROM supplier_invitations WHERE supplier_id = @supplier_id))
-			AND distance_km(lat, lng, @lat, @lng) > @radius_km
-		ORDER BY created_at DESC, id DESC)`
-
 	ownQuoteStatusColumn = `(SELECT status FROM supplier_quotes WHERE request_id = material_requests.id AND supplier_id = ?
 		ORDER BY supplier_quotes.created_at DESC LIMIT 1) AS own_quote_status`
 
@@ -87,15 +75,21 @@ func (s *Service) ListNearbyRequests(ctx context.Context, supplierID uuid.UUID, 
 	if !isVerified {
 		return api.MaterialRequestSummaryPage{Items: []api.MaterialRequestSummary{}}, err
 	}
-	box := geo.NewBoundingBox(profile.GetPoint(), float64(profile.RadiusKm))
-	nearbyRequests := session.Raw(nearbyRequestsSQL, map[string]any{
-		"supplier_id": supplierID, "lat": profile.Lat, "lng": profile.Lng, "radius_km": profile.RadiusKm,
-		"min_lat": box.MinLat, "max_lat": box.MaxLat, "min_lng": box.MinLng, "max_lng": box.MaxLng,
-	})
-	query := session.Table("(?) AS material_requests", nearbyRequests).
-		Select(requestSummaryColumns+", "+ownQuoteStatusColumn, supplierID).
-		Where("buyer_id <> ?", supplierID)
-	return findRequestPage(query, database.NewPageRequest(params.Cursor, params.Limit), byCreationTime, new(profile.GetPoint()))
+	page := database.NewPageRequest(params.Cursor, params.Limit)
+	query := queryNearbyRequests(session, profile, page).Select(requestSummaryColumns+", "+ownQuoteStatusColumn, supplierID)
+	return findRequestPage(query, page, byCreationTime, new(profile.GetPoint()))
+}
+
+// queryNearbyRequests is a UNION, because an OR would keep the index from filtering by lat and lng.
+func queryNearbyRequests(session *database.Session, supplier *professional.Profile, page database.PageRequest) *gorm.DB {
+	queryOpenRequests := func() *gorm.DB {
+		return database.LimitToPage(session.Table("material_requests").Where(isOpenCondition).Where("buyer_id <> ?", supplier.UserID), page, byCreationTime)
+	}
+	box := geo.NewBoundingBox(supplier.GetPoint(), float64(supplier.RadiusKm))
+	isInRange := gorm.Expr("distance_km(lat, lng, ?, ?) <= ?", supplier.Lat, supplier.Lng, supplier.RadiusKm)
+	inRange := queryOpenRequests().Where("lat BETWEEN ? AND ? AND lng BETWEEN ? AND ? AND ?", box.MinLat, box.MaxLat, box.MinLng, box.MaxLng, isInRange)
+	invited := queryOpenRequests().Where("id = ANY(ARRAY(SELECT request_id FROM supplier_invitations WHERE supplier_id = ?)) AND NOT ?", supplier.UserID, isInRange)
+	return session.Table("((?) UNION ALL (?)) AS material_requests", inRange, invited)
 }
 
 // findRequestPage adds to each request its distance from supplierPoint, unless that is nil.

@@ -2,7 +2,8 @@ import { useNavigation } from '@react-navigation/native';
 
 import { AppText, Card, Column, IconLabel, IconTile, Row, StatusPill } from '../../components';
 import { formatRelativeTime } from '../../utils/dates';
-import { formatRequestArea, getRequestStatusPill } from './materialCopy';
+import { formatJobLocation } from '../jobs/formatJobLocation';
+import { getRequestStatusPill } from './materialCopy';
 
 /** A `MaterialRequestSummary` in a list of the buyer (`client`) or of a supplier (`professional`). */
 export function MaterialRequestCard({ request, side }) {
@@ -15,7 +16,7 @@ export function MaterialRequestCard({ request, side }) {
           <AppText variant="bodyStrong" numberOfLines={2}>
             {request.title}
           </AppText>
-          <IconLabel icon="map-marker-outline" label={formatRequestArea(request)} />
+          <IconLabel icon="map-marker-outline" label={formatJobLocation(request)} />
         </Column>
       </Row>
       <Row justify="space-between" isWrapping>

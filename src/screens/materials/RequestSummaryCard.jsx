@@ -10,7 +10,8 @@ import {
 } from '../../components';
 import { formatRelativeTime } from '../../utils/dates';
 import { formatUnitQuantity } from '../../utils/units';
-import { formatRequestArea, getRequestStatusPill } from './materialCopy';
+import { formatJobLocation } from '../jobs/formatJobLocation';
+import { getRequestStatusPill } from './materialCopy';
 
 /** The status, items and destination of a `MaterialRequestDetail`. */
 export function RequestSummaryCard({ request }) {
@@ -36,7 +37,7 @@ export function RequestSummaryCard({ request }) {
         ))}
       </Column>
       <Divider />
-      <IconLabel icon="map-marker-outline" label={request.address ?? formatRequestArea(request)} />
+      <IconLabel icon="map-marker-outline" label={formatJobLocation(request)} />
     </Card>
   );
 }

@@ -16,7 +16,7 @@ import { formatCount, joinParts } from '../../utils/text';
 import { formatUnitQuantity } from '../../utils/units';
 import { usePaymentConfirmation } from '../payments/usePaymentConfirmation';
 import { formatDeliveryTime, formatLinePrice } from './materialCopy';
-import { isLowestPrice, matchQuoteLines } from './quoteCoverage';
+import { listSupplierQuoteTags, matchQuoteLines } from './quoteCoverage';
 
 const TONES_BY_COVERAGE = {
   short: 'warning',
@@ -36,7 +36,7 @@ export function SupplierQuoteComparison({ quotes, requestedItems }) {
       matches,
       gaps,
       shortCount,
-      isLowest: isLowestPrice(quote, quotes),
+      tags: listSupplierQuoteTags(quote, quotes),
     };
   });
   const itemRows = requestedItems.map((item, index) => ({
@@ -59,7 +59,7 @@ export function SupplierQuoteComparison({ quotes, requestedItems }) {
     <ComparisonTable
       items={columns}
       getItemName={({ quote }) => quote.supplier.name}
-      isHighlighted={column => column.isLowest}
+
       renderHeader={column => <SupplierHeader column={column} />}
       rows={rows}
       renderFooter={column => <AcceptFooter {...column} />}
@@ -67,16 +67,14 @@ export function SupplierQuoteComparison({ quotes, requestedItems }) {
   );
 }
 
-function getCompletenessPill({ quote, shortCount, isLowest }) {
+function getCompletenessPill({ quote, shortCount }) {
   if (shortCount > 0) {
     return { label: 'Incomplete', tone: 'danger', icon: 'alert-outline' };
   }
   if (!quote.is_complete) {
     return { label: 'Check units', tone: 'warning', icon: 'alert-outline' };
   }
-  return isLowest
-    ? { label: 'Lowest price', tone: 'success' }
-    : { label: 'Complete', tone: 'info' };
+  return { label: 'Complete', tone: 'neutral', icon: 'check' };
 }
 
 function SupplierHeader({ column }) {
@@ -94,6 +92,9 @@ function SupplierHeader({ column }) {
           {supplier.name}
         </AppText>
         <RatingSummary average={supplier.rating_avg} count={supplier.rating_count} />
+        {column.tags.map(({ label, tone }) => (
+          <StatusPill key={label} label={label} tone={tone} />
+        ))}
       </Column>
     </Touchable>
   );

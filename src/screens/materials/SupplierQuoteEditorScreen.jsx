@@ -17,7 +17,7 @@ import {
 } from '../../components';
 import { useStableId } from '../../hooks/useStableId';
 import { addToDate, getToday } from '../../utils/dates';
-import { formatRequestArea } from './materialCopy';
+import { formatJobLocation } from '../jobs/formatJobLocation';
 import { QuoteLineEditor } from './QuoteLineEditor';
 import {
   buildQuoteValues,
@@ -55,7 +55,7 @@ function QuoteForm({ request, suggestions }) {
   return (
     <FormScreen
       form={form}
-      subtitle={formatRequestArea(request)}
+      subtitle={formatJobLocation(request)}
       footer={
         hasQuotedLine ? (
           <QuoteTotal />

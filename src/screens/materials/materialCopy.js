@@ -1,5 +1,5 @@
 import { formatNaira } from '../../utils/money';
-import { formatCount, joinParts } from '../../utils/text';
+import { formatCount } from '../../utils/text';
 import { formatUnitQuantity } from '../../utils/units';
 
 /** `StatusPill` props by quote status. */
@@ -35,12 +35,6 @@ export function getRequestStatusPill({ status, quote_count, own_quote_status }, 
 
 export function formatDeliveryTime(dayCount) {
   return dayCount === 0 ? 'Same day' : formatCount(dayCount, 'day');
-}
-
-/** `Yaba, Lagos · 3 km`. Only a supplier gets the distance. */
-export function formatRequestArea({ area_name, distance_km }) {
-  const distance = distance_km === 0 ? 'Under 1 km' : `${distance_km} km`;
-  return joinParts(area_name, distance_km !== undefined && distance);
 }
 
 /** `5 bags at ₦9,500.00` */

@@ -34,7 +34,7 @@ test('a buyer opens an order from the orders list', async () => {
 test('a verified supplier sees the area and distance of a nearby request', async () => {
   await renderSupplierRequests();
 
-  expect(await screen.findByText('Yaba, Lagos · 3 km')).toBeOnTheScreen();
+  expect(await screen.findByText('3 km · Yaba, Lagos')).toBeOnTheScreen();
 });
 
 test('a rejected supplier sees the reason instead of requests', async () => {

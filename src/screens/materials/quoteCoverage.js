@@ -1,4 +1,5 @@
 import { isSameUnit } from '../../utils/units';
+import { listQuoteTags } from '../quotes/quoteTags';
 
 /**
  * Returns how `quote` answers each of `requestedItems`, in their order.
@@ -24,12 +25,12 @@ function getCoverage(line, requestedItem) {
   return line.qty < requestedItem.qty ? 'short' : 'full';
 }
 
-/** Only complete quotes compete on price, because an incomplete one buys less. */
-export function isLowestPrice(quote, quotes) {
-  const competitors = quotes.filter(other => other.is_complete && other.id !== quote.id);
-  return (
-    quote.is_complete &&
-    competitors.length > 0 &&
-    competitors.every(other => quote.total_kobo < other.total_kobo)
-  );
+/** Tags such as `Lowest price`. Only complete quotes compete, because an incomplete one buys less. */
+export function listSupplierQuoteTags(quote, quotes) {
+  const completeQuotes = quotes.filter(other => other.is_complete);
+  return quote.is_complete ? listQuoteTags(toJobQuote(quote), completeQuotes.map(toJobQuote)) : [];
+}
+
+function toJobQuote({ total_kobo, delivery_days, supplier }) {
+  return { total_kobo, days: delivery_days, artisan: supplier };
 }
