@@ -21,7 +21,7 @@ export function StatementCard({ statement, refType }) {
           </AppText>
         </Column>
       </Row>
-      <AppText selectable>{text}</AppText>
+      <AppText selectable>{text || 'Removed when this account was deleted.'}</AppText>
       {evidence.length > 0 && <PhotoStrip photos={evidence} size={80} />}
     </Card>
   );

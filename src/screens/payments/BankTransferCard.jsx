@@ -15,6 +15,7 @@ import { usePlatform } from '../../platform/PlatformContext';
 import { spacing } from '../../theme';
 import { formatDateTime } from '../../utils/dates';
 import { formatAmountInput, formatNaira } from '../../utils/money';
+import { CHECKOUT_STAGES } from './checkoutStages';
 
 /** What the payer enters in their bank app, ready to copy or to send to whoever pays for them. */
 export function BankTransferCard({ checkout }) {
@@ -25,8 +26,9 @@ export function BankTransferCard({ checkout }) {
     <>
       <Intro
         title="Pay by bank transfer"
-        message="Send the exact amount, with the reference as the narration."
+        message={`Send the exact amount by ${formatDateTime(checkout.expires_at)}, with the reference as the narration.`}
       />
+      {checkout.charge_status === 'succeeded' && <Notice {...CHECKOUT_STAGES.wrongAmount} />}
       <RowGroup>
         <CopyRow
           label="Account number"
@@ -44,7 +46,7 @@ export function BankTransferCard({ checkout }) {
       <Notice
         tone="escrow"
         icon="clock-outline"
-        message="Already sent it? Do not send it again. We check each transfer and notify you when it is in escrow."
+        message="Already sent this amount? Do not send it again. We will notify you when it arrives."
       />
       <Button
         label="Share these details"

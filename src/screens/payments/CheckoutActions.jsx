@@ -34,8 +34,6 @@ export function CheckoutActions({ escrow }) {
       );
     case 'bankTransfer':
       return <TransferSentButton />;
-    case 'wrongAmount':
-      return checkout.bank_transfer ? <TransferSentButton /> : <RetryButton escrow={escrow} />;
     case 'paymentPage':
       return (
         <Button label="Open payment page" onPress={() => openPaymentPage(checkout.checkout_url)} />

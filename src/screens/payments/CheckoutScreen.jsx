@@ -34,12 +34,13 @@ export function CheckoutScreen({ route }) {
 function CheckoutContent({ escrow }) {
   const { checkout } = escrow;
   const stage = getCheckoutStage(escrow);
-  const isTransferAwaited =
-    stage === 'bankTransfer' || (stage === 'wrongAmount' && Boolean(checkout.bank_transfer));
   return (
     <>
-      {stage !== 'bankTransfer' && <ResultHeader {...CHECKOUT_STAGES[stage]} />}
-      {isTransferAwaited && <BankTransferCard checkout={checkout} />}
+      {stage === 'bankTransfer' ? (
+        <BankTransferCard checkout={checkout} />
+      ) : (
+        <ResultHeader {...CHECKOUT_STAGES[stage]} />
+      )}
       {stage === 'paid' && <EscrowCard escrow={escrow} />}
       {checkout && <CheckoutSummary escrow={escrow} />}
     </>

@@ -43,7 +43,7 @@ function EscrowLinks({ escrow, canViewReceipt }) {
   const navigation = useNavigation();
   const links = [
     escrow.checkout?.status === 'open' && {
-      label: 'Finish payment',
+      label: escrow.checkout.bank_transfer ? 'Transfer details' : 'Finish payment',
       variant: 'primary',
       onPress: () => navigation.navigate('Checkout', { escrowId: escrow.id }),
     },

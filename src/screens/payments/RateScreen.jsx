@@ -46,7 +46,7 @@ export function RateScreen({ route, navigation }) {
         name="text"
         label="Review (optional)"
         placeholder="What went well? What could be better?"
-        hint="Your name is shown with it, and it cannot be changed."
+        hint="Shown with your name. You cannot edit it later."
         multiline
       />
     </FormScreen>

@@ -53,11 +53,11 @@ export function getCheckoutStage({ checkout }) {
   if (checkout.status === 'closed') {
     return 'closed';
   }
+  if (checkout.bank_transfer && checkout.charge_status !== 'failed') {
+    return 'bankTransfer';
+  }
   if (checkout.charge_status !== 'pending') {
     return { failed: 'failed', succeeded: 'wrongAmount' }[checkout.charge_status] ?? 'notStarted';
-  }
-  if (checkout.bank_transfer) {
-    return 'bankTransfer';
   }
   return checkout.checkout_url ? 'paymentPage' : 'processing';
 }

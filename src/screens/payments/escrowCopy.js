@@ -43,6 +43,12 @@ export function describeEscrow(escrow, userId) {
 
 function describeUnpaidEscrow(escrow, userId) {
   const amount = formatNaira((escrow.checkout ?? escrow).amount_kobo);
+  if (escrow.checkout?.bank_transfer) {
+    return {
+      headline: `We are waiting for your ${amount} transfer`,
+      detail: 'If you have sent it, do not send it again. We will notify you when it arrives.',
+    };
+  }
   const payment = escrow.payer.id === userId ? 'your payment' : 'the payment';
   return {
     headline: `${amount} is not paid yet`,
@@ -62,7 +68,7 @@ function describeHeldEscrow(escrow, userId) {
   const condition = escrow.payer.id === userId ? 'you confirm' : `${subject} is confirmed`;
   return {
     headline: `${balance} is held until ${condition}`,
-    detail: `${escrow.payee.name} gets it only then.`,
+    detail: `Only then is it paid to ${escrow.payee.name}.`,
   };
 }
 

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 
 import { useWallet, useWalletTransactions } from '../../api/wallet';
 import { useActiveRole } from '../../auth/SessionContext';
-import { Button, PagedList, QueryContent, Row, Screen, SectionHeader } from '../../components';
+import { Button, PagedList, Row, Screen, SectionHeader } from '../../components';
 import { isProfessionalRole } from '../../utils/roles';
 import { BalanceCard } from './BalanceCard';
 import { TransactionCard } from './TransactionCard';
@@ -10,26 +10,12 @@ import { WithdrawalHoldNotice } from './WithdrawalHoldNotice';
 
 export function WalletScreen() {
   const { activeRole } = useActiveRole();
-  const walletQuery = useWallet();
-  const transactionsQuery = useWalletTransactions();
-
-  function refetch(options) {
-    return Promise.all([walletQuery.refetch(options), transactionsQuery.refetch(options)]);
-  }
-
-  // Without a balance to show, the list's own skeleton or error stands for both requests.
-  const hasSummary = Boolean(walletQuery.data ?? transactionsQuery.data);
+  const { wallet, query } = useWalletWithTransactions();
   return (
     <Screen isScrollable={false}>
       <PagedList
-        query={{ ...transactionsQuery, refetch }}
-        header={
-          hasSummary && (
-            <QueryContent query={walletQuery}>
-              {wallet => <WalletSummary wallet={wallet} />}
-            </QueryContent>
-          )
-        }
+        query={query}
+        header={wallet && <WalletSummary wallet={wallet} />}
         empty={{
           icon: 'wallet-outline',
           tone: 'escrow',
@@ -42,6 +28,18 @@ export function WalletScreen() {
       />
     </Screen>
   );
+}
+
+/** Joins both requests into one list query, so the screen has one skeleton, error and refresh. */
+function useWalletWithTransactions() {
+  const summary = useWallet();
+  const transactions = useWalletTransactions();
+  const query = {
+    ...(summary.data ? transactions : summary),
+    isRefetchError: summary.isRefetchError || transactions.isRefetchError,
+    refetch: options => Promise.all([summary.refetch(options), transactions.refetch(options)]),
+  };
+  return { wallet: summary.data, query };
 }
 
 function WalletSummary({ wallet }) {

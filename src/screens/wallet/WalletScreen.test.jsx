@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { buildPage, renderScreen } from '../../testing';
+import { buildErrorResponse, buildPage, pressButton, renderScreen } from '../../testing';
 import { buildWallet, buildWithdrawal } from '../../testing/buildWallet';
 import { WalletScreen } from './WalletScreen';
 
@@ -45,4 +45,19 @@ test('says why a withdrawal failed and where the money is', async () => {
   expect(
     await screen.findByText('The account is closed. The money is back in your wallet.'),
   ).toBeOnTheScreen();
+});
+
+test('one retry recovers from a failure to load the balance', async () => {
+  const { server } = await renderScreen(WalletScreen, {
+    responses: {
+      'GET /wallet': () => buildErrorResponse(503),
+      'GET /wallet/transactions': buildPage([]),
+    },
+  });
+  await screen.findByText('Could not load this');
+  server.setResponse('GET /wallet', buildWallet());
+
+  await pressButton('Try again');
+
+  expect(await screen.findByText('₦13,000.00')).toBeOnTheScreen();
 });
