@@ -8,6 +8,7 @@ import (
 	"encoding/hex"
 	"errors"
 	"fmt"
+	"log/slog"
 	"math/big"
 	"strings"
 	"time"
@@ -23,6 +24,7 @@ const codeLifetime = 10 * time.Minute
 
 var (
 	errInvalidCode   = apperror.NewInvalidField("invalid_code", "code", "That code is wrong or has expired. Check it, or ask for a new one.")
+	errUndeliverable = apperror.NewInvalidField("undeliverable_email", "email", "We could not send to that address. Check its spelling.")
 	errTooManyEmails = apperror.NewRateLimited("too_many_emails", "We have sent several codes to this address. Try again in an hour.")
 )
 
@@ -49,7 +51,12 @@ func (s *Service) sendCodeEmail(ctx context.Context, limit ratelimit.Limit, mess
 	if err := limit.RecordAttempt(session, message.Recipient); err != nil {
 		return err
 	}
-	if err := s.Mailer.SendMessage(ctx, message); err != nil {
+	err := s.Mailer.SendMessage(ctx, message)
+	if errors.Is(err, mail.ErrRecipientRefused) {
+		slog.WarnContext(ctx, "code not sent", "error", err)
+		return errUndeliverable
+	}
+	if err != nil {
 		cause := errors.Join(err, limit.UndoAttempt(session, message.Recipient))
 		return apperror.NewUnavailable("email_unavailable", "We could not send your code. Please try again shortly.", cause)
 	}

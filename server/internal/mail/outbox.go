@@ -4,6 +4,7 @@ import (
 	"context"
 	"errors"
 	"fmt"
+	"log/slog"
 	"time"
 
 	"github.com/google/uuid"
@@ -16,12 +17,10 @@ import (
 const (
 	sendEmailsTask task.Name = "send_emails"
 
-	retryDelay = 5 * time.Minute
+	maxRetryDelay = time.Hour
 	// maxSendAttempts abandons an address that has been refused for about three days.
-	maxSendAttempts = 864
-	// maxFailuresPerSweep ends a sweep early while the SMTP server is down.
-	maxFailuresPerSweep = 5
-	insertBatchSize     = 1000
+	maxSendAttempts = 100
+	insertBatchSize = 1000
 )
 
 type outgoingEmail struct {
@@ -56,32 +55,28 @@ func (o *Outbox) ListTasks() []task.Definition {
 	return []task.Definition{{Name: sendEmailsTask, Interval: time.Minute, Run: o.sendDueEmails}}
 }
 
-// Moving due_at forward claims an email without holding a transaction open during the SMTP call.
-const claimEmailSQL = `
-	UPDATE outgoing_emails SET due_at = ?, attempt_count = attempt_count + 1
-	WHERE id = (SELECT id FROM outgoing_emails WHERE due_at <= ? ORDER BY due_at LIMIT 1 FOR UPDATE SKIP LOCKED)
-	RETURNING *`
-
 func (o *Outbox) sendDueEmails(ctx context.Context) error {
-	var sendErrors []error
-	for len(sendErrors) < maxFailuresPerSweep {
-		session := o.DB.NewSession(ctx)
-		email, found, err := database.FindRow[outgoingEmail](session.Raw(claimEmailSQL, session.Now.Add(retryDelay), session.Now))
-		if err != nil {
-			return fmt.Errorf("claim due email: %w", err)
-		}
-		if !found {
-			break
-		}
-		if err := o.Sender.SendMessage(ctx, email.Message); err != nil {
-			sendErrors = append(sendErrors, fmt.Errorf("send email %s, attempt %d: %w", email.ID, email.AttemptCount, err))
-			if email.AttemptCount < maxSendAttempts {
-				continue
-			}
-		}
-		if err := session.Delete(email).Error; err != nil {
-			return fmt.Errorf("delete email %s: %w", email.ID, err)
-		}
+	return task.ProcessDueRows(ctx, o.DB, "outgoing_emails", o.sendEmail)
+}
+
+func (o *Outbox) sendEmail(ctx context.Context, email *outgoingEmail) error {
+	email.AttemptCount++
+	sendError := o.Sender.SendMessage(ctx, email.Message)
+	if err := recordAttempt(o.DB.NewSession(ctx), email, sendError == nil); err != nil {
+		return fmt.Errorf("record attempt %d of email %s: %w", email.AttemptCount, email.ID, err)
 	}
-	return errors.Join(sendErrors...)
+	// An error counts towards ending the sweep, and mistyped addresses must not delay other emails.
+	if errors.Is(sendError, ErrRecipientRefused) {
+		slog.WarnContext(ctx, "email not sent", "email_id", email.ID, "error", sendError)
+		return nil
+	}
+	return sendError
+}
+
+func recordAttempt(session *database.Session, email *outgoingEmail, isSent bool) error {
+	if isSent || email.AttemptCount >= maxSendAttempts {
+		return session.Delete(email).Error
+	}
+	delay := min(time.Duration(email.AttemptCount)*task.RetryDelay, maxRetryDelay)
+	return session.Model(email).Updates(map[string]any{"attempt_count": email.AttemptCount, "due_at": session.Now.Add(delay)}).Error
 }

@@ -3,7 +3,9 @@ package mail
 
 import (
 	"context"
+	"errors"
 	"fmt"
+	"strings"
 	"time"
 
 	gomail "github.com/wneessen/go-mail"
@@ -13,6 +15,9 @@ import (
 
 // phaseTimeout applies to each SMTP phase. It keeps a failure within the app's 15 s request timeout.
 const phaseTimeout = 4 * time.Second
+
+// ErrRecipientRefused reports an address that cannot be parsed, or that the SMTP server rejects permanently.
+var ErrRecipientRefused = errors.New("recipient refused")
 
 // Message is one plain-text email.
 type Message struct {
@@ -33,7 +38,7 @@ func (s *Sender) SendMessage(ctx context.Context, message Message) error {
 		return fmt.Errorf("parse SMTP_FROM: %w", err)
 	}
 	if err := email.To(message.Recipient); err != nil {
-		return fmt.Errorf("parse recipient: %w", err)
+		return ErrRecipientRefused
 	}
 	email.Subject(message.Subject)
 	email.SetBodyString(gomail.TypeTextPlain, message.Body)
@@ -43,9 +48,18 @@ func (s *Sender) SendMessage(ctx context.Context, message Message) error {
 		return fmt.Errorf("configure SMTP client: %w", err)
 	}
 	if err := client.DialAndSendWithContext(ctx, email); err != nil {
-		return fmt.Errorf("send email through %s:%d: %w", s.Settings.Host, s.Settings.Port, err)
+		return fmt.Errorf("send email through %s:%d: %w", s.Settings.Host, s.Settings.Port, redactSendError(err, message.Recipient))
 	}
 	return nil
+}
+
+// redactSendError removes recipient from err, which is logged. Servers and go-mail both repeat the address.
+func redactSendError(err error, recipient string) error {
+	description := strings.ReplaceAll(err.Error(), recipient, "[recipient]")
+	if sendError, ok := errors.AsType[*gomail.SendError](err); ok && sendError.Reason == gomail.ErrSMTPRcptTo && !sendError.IsTemp() {
+		return fmt.Errorf("%w: %s", ErrRecipientRefused, description)
+	}
+	return errors.New(description)
 }
 
 func (s *Sender) buildClientOptions() []gomail.Option {
