@@ -60,8 +60,10 @@ export function getToast(page) {
 export async function searchPage(page, pageName, search) {
   await page.getByRole('navigation').getByRole('link', { name: pageName }).click();
   await expect(page.getByRole('heading', { level: 1 })).toHaveText(pageName);
-  await page.getByRole('searchbox').fill(search);
-  await page.waitForResponse(response => response.url().includes('search='));
+  await Promise.all([
+    page.waitForResponse(response => response.url().includes('search=')),
+    page.getByRole('searchbox').fill(search),
+  ]);
 }
 
 export async function approveAdvance(page, jobTitle) {

@@ -56,7 +56,12 @@ CREATE TABLE ledger_audits (
 -- Most accounts are settled escrows, which the dashboard's totals need not read.
 CREATE INDEX ledger_accounts_funded_index ON ledger_accounts (kind) INCLUDE (balance_kobo) WHERE balance_kobo > 0;
 
-CREATE INDEX users_search_index ON users USING gin ((name || ' ' || email || ' ' || phone) gin_trgm_ops);
+-- A bank statement spells Adébáyọ̀ as ADEBAYO. unaccent itself is not immutable, so no index can use it.
+CREATE EXTENSION IF NOT EXISTS unaccent SCHEMA public;
+CREATE FUNCTION remove_accents(input text) RETURNS text
+LANGUAGE sql IMMUTABLE PARALLEL SAFE AS $$ SELECT public.unaccent('public.unaccent', input) $$;
+
+CREATE INDEX users_search_index ON users USING gin (remove_accents(name || ' ' || email || ' ' || phone) gin_trgm_ops);
 CREATE INDEX suppliers_search_index ON professional_profiles USING gin (business_name gin_trgm_ops);
 CREATE INDEX jobs_search_index ON jobs USING gin (title gin_trgm_ops);
 CREATE INDEX orders_search_index ON escrows USING gin (title gin_trgm_ops) WHERE ref_type = 'order';

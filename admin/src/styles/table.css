@@ -8,6 +8,10 @@ table {
   border-collapse: collapse;
 }
 
+.toolbar ~ .table-scroll > table {
+  min-width: 48rem;
+}
+
 th,
 td {
   max-width: 20rem;

@@ -29,7 +29,7 @@ type advanceRow struct {
 
 // ListAdvanceCases returns requested advances, oldest first.
 func (s *Service) ListAdvanceCases(ctx context.Context, params api.ListAdvanceCasesParams) (api.AdvanceCasePage, error) {
-	query := filterBySearch(selectEscrows(s.DB.NewSession(ctx)), params.Search, escrowSearchColumns).
+	query := searchEscrows(s.DB.NewSession(ctx), params.Search).
 		Select(advanceColumns).
 		Joins(`JOIN jobs ON jobs.id = escrows.job_id AND jobs.escrow_id = escrows.id
 			JOIN quotes ON quotes.id = jobs.accepted_quote_id

@@ -27,7 +27,8 @@ type creditRow struct {
 
 // ListBankCredits returns unmatched credits oldest first, and any other selection newest first.
 func (s *Service) ListBankCredits(ctx context.Context, params api.ListBankCreditsParams) (api.BankCreditPage, error) {
-	query := filterBySearch(selectCreditRows(s.DB.NewSession(ctx)), params.Search, "bank_transaction_id, reference, narration, bank_credits.id")
+	query := filterBySearch(selectCreditRows(s.DB.NewSession(ctx)), params.Search, "bank_transaction_id",
+		"bank_transaction_id, reference, narration, bank_credits.id")
 	if params.Status != nil {
 		query = query.Where("status = ?", *params.Status)
 	}

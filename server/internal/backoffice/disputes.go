@@ -25,7 +25,7 @@ type disputeRow struct {
 // ListDisputes returns open disputes oldest first, or resolved ones newest first.
 func (s *Service) ListDisputes(ctx context.Context, params api.ListDisputesParams) (api.DisputeSummaryPage, error) {
 	status := lo.FromPtrOr(params.Status, api.DisputeStatusOpen)
-	query := filterBySearch(selectEscrows(s.DB.NewSession(ctx)), params.Search, escrowSearchColumns+", escrow_disputes.reason").
+	query := searchEscrows(s.DB.NewSession(ctx), params.Search).
 		Select(disputeColumns).
 		Where("escrow_disputes.status = ?", status)
 	rows, nextCursor, err := database.FindPage(query, database.NewPageRequest(params.Cursor, params.Limit), database.Keyset[disputeRow, time.Time]{

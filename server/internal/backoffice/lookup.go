@@ -13,6 +13,7 @@ import (
 	"ulofix/server/api"
 	"ulofix/server/internal/database"
 	"ulofix/server/internal/escrow"
+	"ulofix/server/internal/payment/banktransfer"
 	"ulofix/server/internal/user"
 )
 
@@ -24,7 +25,7 @@ const lookUpUsersSQL = `
 	SELECT ` + userRecordColumns + ` FROM users
 	WHERE id IN (
 		SELECT CAST(@id AS uuid)
-		UNION ALL (SELECT id FROM users WHERE ` + userSearchText + ` ILIKE @user_pattern LIMIT @limit)
+		UNION ALL (SELECT id FROM users WHERE ` + userSearchText + ` ILIKE remove_accents(@user_pattern) LIMIT @limit)
 		UNION ALL (SELECT user_id FROM professional_profiles WHERE business_name ILIKE @pattern LIMIT @limit))
 	ORDER BY name, id LIMIT @limit`
 
@@ -49,10 +50,7 @@ const lookUpEscrowsSQL = `
 		UNION ALL SELECT id FROM escrows WHERE payer_id = @user_id OR payee_id = @user_id)
 	ORDER BY escrows.created_at DESC LIMIT @limit`
 
-var (
-	receiptNumberPattern = regexp.MustCompile(`^(?:UF)?([0-9]{1,12})$`)
-	separatorRemover     = strings.NewReplacer(" ", "", "-", "")
-)
+var receiptNumberPattern = regexp.MustCompile(`^(?:UF)?([0-9]{1,12})$`)
 
 type jobRow struct {
 	ID            uuid.UUID
@@ -91,7 +89,7 @@ func (s *Service) LookUpRecords(ctx context.Context, search string) (api.LookupR
 
 // buildLookupArguments reads search in every way that it can be meant. A nil argument matches no row.
 func buildLookupArguments(search string) map[string]any {
-	identifier := separatorRemover.Replace(strings.ToUpper(search))
+	identifier := banktransfer.NormalizeIdentifier(search)
 	arguments := map[string]any{
 		"limit":          maxLookupRows,
 		"pattern":        database.BuildContainsPattern(search),

@@ -19,7 +19,7 @@ import (
 // ListBankPayouts returns pending payouts oldest first, and decided ones newest first.
 func (s *Service) ListBankPayouts(ctx context.Context, params api.ListBankPayoutsParams) (api.BankPayoutPage, error) {
 	status := lo.FromPtrOr(params.Status, api.PayoutStatusPending)
-	query := filterBySearch(s.DB.NewSession(ctx).Where("status = ?", status), params.Search,
+	query := filterBySearch(s.DB.NewSession(ctx).Where("status = ?", status), params.Search, "bank_transaction_id",
 		"account_name, account_number, bank_name, bank_transaction_id, id")
 	payouts, nextCursor, err := database.FindPage(query, database.NewPageRequest(params.Cursor, params.Limit), database.Keyset[banktransfer.Payout, time.Time]{
 		KeyColumn:   "created_at",

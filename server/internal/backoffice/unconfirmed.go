@@ -25,7 +25,7 @@ var errNotAwaitingReview = apperror.NewConflict("not_awaiting_review", "This pay
 // ListUnconfirmedEscrows returns the jobs and orders that are unconfirmed after 7 days, oldest first.
 func (s *Service) ListUnconfirmedEscrows(ctx context.Context, params api.ListUnconfirmedEscrowsParams) (api.UnconfirmedEscrowPage, error) {
 	session := s.DB.NewSession(ctx)
-	query := filterBySearch(selectEscrows(session), params.Search, escrowSearchColumns).
+	query := searchEscrows(session, params.Search).
 		Where("escrows.confirmation_requested_at <= ?", session.Now.Add(-escrow.ConfirmationPeriod))
 	rows, nextCursor, err := database.FindPage(query, database.NewPageRequest(params.Cursor, params.Limit), database.Keyset[escrow.Summary, time.Time]{
 		KeyColumn:   "escrows.confirmation_requested_at",

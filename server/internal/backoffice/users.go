@@ -15,7 +15,7 @@ const (
 	userRecordColumns = `users.id, users.name, users.email, users.phone, users.roles, users.deletion_requested_at, users.created_at,
 		coalesce((SELECT balance_kobo FROM ledger_accounts WHERE ledger_accounts.id = users.id), 0) AS wallet_balance_kobo`
 	// userSearchText is the expression of the index users_search_index.
-	userSearchText = "(users.name || ' ' || users.email || ' ' || users.phone)"
+	userSearchText = "remove_accents(users.name || ' ' || users.email || ' ' || users.phone)"
 )
 
 // UserRow is what userRecordColumns selects. GORM fills an embedded struct only if it is exported.

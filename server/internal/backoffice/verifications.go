@@ -27,7 +27,7 @@ func (s *Service) ListVerificationCases(ctx context.Context, params api.ListVeri
 		Where("verification = ?", lo.FromPtrOr(params.Verification, api.VerificationPending))
 	if params.Search != nil {
 		query = query.Where(`user_id IN (
-			SELECT id FROM users WHERE `+userSearchText+` ILIKE ?
+			SELECT id FROM users WHERE `+userSearchText+` ILIKE remove_accents(?)
 			UNION SELECT user_id FROM professional_profiles WHERE business_name ILIKE ?)`,
 			buildUserPattern(*params.Search), database.BuildContainsPattern(*params.Search))
 	}

@@ -210,3 +210,13 @@ func TestSweepAppliesCreditThatWasStoredButNotConfirmed(t *testing.T) {
 
 	requireFunds(t, job, 0, testserver.QuoteTotalKobo)
 }
+
+func TestCreditSearchIgnoresPunctuationAndKeepsStatusFilter(t *testing.T) {
+	t.Parallel()
+	server := newBankTransferServer(t)
+	postCredit(t, server, "nip/0001", "for the plumber", money.Naira).RequireSuccess(t)
+	operator := server.SignInAdmin(t)
+
+	require.Len(t, listItems[api.BankCredit](t, operator, "/admin/bank-credits?search=nip/0001&status=unmatched"), 1)
+	require.Empty(t, listItems[api.BankCredit](t, operator, "/admin/bank-credits?search=NIP0001&status=matched"))
+}

@@ -118,3 +118,27 @@ func TestDailyLedgerAuditShowsCorruptedBalanceOnDashboard(t *testing.T) {
 
 	require.NotEmpty(t, getDashboard(t, server).LedgerAudit.Problems)
 }
+
+func TestLookupIgnoresToneMarks(t *testing.T) {
+	t.Parallel()
+	server := testserver.New(t)
+	server.CreateUser(t, api.RoleClient).Patch(t, "/me", api.UpdateUserRequest{Name: new("Ọlá Adébáyọ̀ Ṣadé")}).RequireSuccess(t)
+
+	for _, search := range []string{"OLA ADEBAYO SADE", "Adébáyọ̀"} {
+		require.Len(t, lookUpRecords(t, server, search).Users, 1, search)
+	}
+}
+
+func TestRecordListStatementCountIsIndependentOfPageSize(t *testing.T) {
+	t.Parallel()
+	server := newBankTransferServer(t)
+	createPendingPayout(t, server)
+	artisan, _ := createPendingPayout(t, server)
+	operator := server.SignInAdmin(t)
+
+	for _, path := range []string{"audit-entries?", "bank-credits?", "payouts?", "ledger-transfers?account_id=" + artisan.ID.String()} {
+		expected := server.CountStatements(func() { require.Len(t, listItems[any](t, operator, "/admin/"+path+"&limit=1"), 1) })
+		actual := server.CountStatements(func() { require.Len(t, listItems[any](t, operator, "/admin/"+path+"&limit=2"), 2) })
+		require.Equal(t, expected, actual, path)
+	}
+}

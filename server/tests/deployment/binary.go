@@ -14,7 +14,7 @@ import (
 // CommandPackage is the import path of the production binary.
 const CommandPackage = "ulofix/server/cmd/ulofix"
 
-var binaryPath string
+var binaryPath, sourceDirectory string
 
 // RunTests builds the production binary, runs the tests and returns their exit code. Call it from TestMain.
 func RunTests(m *testing.M) int {
@@ -35,7 +35,9 @@ func buildBinary() error {
 	if output, err := exec.Command("go", "build", "-o", binaryPath, CommandPackage).CombinedOutput(); err != nil {
 		return fmt.Errorf("build %s: %w: %s", CommandPackage, err, output)
 	}
-	return nil
+	output, err := exec.Command("go", "list", "-f", "{{.Dir}}", CommandPackage).Output()
+	sourceDirectory = strings.TrimSpace(string(output))
+	return err
 }
 
 // RunCommand runs the binary to its end with input on standard input, and returns all that it printed.
@@ -47,6 +49,9 @@ func (d *Deployment) RunCommand(input string, arguments ...string) (string, erro
 }
 
 func (d *Deployment) buildCommand(arguments ...string) *exec.Cmd {
+	// No test can import a main package, so this read is what tells go test's cache of a change to it.
+	_, _ = os.ReadDir(sourceDirectory)
+
 	command := exec.Command(binaryPath, arguments...)
 	// Only PostgreSQL's variables, such as PGPASSWORD, are inherited.
 	command.Env = lo.Filter(os.Environ(), func(variable string, _ int) bool { return strings.HasPrefix(variable, "PG") })

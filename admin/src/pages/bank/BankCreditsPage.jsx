@@ -1,17 +1,14 @@
 import { ArrowDownToLine } from 'lucide-react';
 import { Link } from 'react-router';
 
+import { formatDateTime } from '../../../../src/utils/dates';
 import { formatNaira } from '../../../../src/utils/money';
+import { joinParts } from '../../../../src/utils/text';
 import { useBankCredits } from '../../api/bankTransfers';
 import { StatusPill } from '../../components/Details';
 import { SearchInput, StatusFilter } from '../../components/Filters';
 import { ListPage } from '../../components/Page';
-import {
-  createActionsColumn,
-  createAmountColumn,
-  createTimeColumn,
-  PagedTable,
-} from '../../components/Table';
+import { createActionsColumn, createAmountColumn, PagedTable } from '../../components/Table';
 import { useUrlParameter } from '../../hooks/useUrlParameter';
 import { CREDIT_STATUSES } from '../statuses';
 import { RecordCreditButton, UnmatchedCreditActions } from './CreditActions';
@@ -23,7 +20,7 @@ const COLUMNS = [
   {
     header: 'Bank transaction',
     renderCell: credit => <span className="identifier">{credit.bank_transaction_id}</span>,
-    renderDetail: credit => `Recorded by ${credit.recorded_by.name}`,
+    renderDetail: credit => joinParts(credit.recorded_by.name, formatDateTime(credit.created_at)),
   },
   { header: 'Reference', renderCell: credit => <Reference credit={credit} /> },
   {
@@ -36,7 +33,6 @@ const COLUMNS = [
     renderCell: credit => <StatusPill {...describeStatus(credit)} />,
     renderDetail: credit => credit.decided_by && `By ${credit.decided_by.name}`,
   },
-  createTimeColumn('Recorded', credit => credit.created_at),
   createActionsColumn(
     credit => credit.status === 'unmatched' && <UnmatchedCreditActions credit={credit} />,
   ),

@@ -47,7 +47,7 @@ func (Credit) TableName() string { return "bank_credits" }
 func RecordCredit(tx *database.Session, adminID uuid.UUID, request api.RecordBankCreditRequest) (*Credit, error) {
 	credit := &Credit{
 		ID:                database.NewID(),
-		BankTransactionID: normalizeIdentifier(request.BankTransactionID),
+		BankTransactionID: NormalizeIdentifier(request.BankTransactionID),
 		Narration:         strings.TrimSpace(request.Reference),
 		AmountKobo:        request.AmountKobo,
 		Status:            api.BankCreditStatusUnmatched,

@@ -17,7 +17,7 @@ var (
 // findCharge returns the charge whose reference is in narration, unless there is none or more than one.
 // Payers change its case, split it, omit its prefix and misread it, and banks add text around it.
 func findCharge(session *database.Session, narration string) (*bankCharge, bool, error) {
-	text := lookAlikeReplacer.Replace(normalizeIdentifier(narration))
+	text := lookAlikeReplacer.Replace(NormalizeIdentifier(narration))
 	var candidateKeys database.TextArray[string]
 	for end := payment.ReferenceCodeLength; end <= len(text); end++ {
 		candidateKeys = append(candidateKeys, text[end-payment.ReferenceCodeLength:end])
@@ -37,7 +37,7 @@ func buildMatchKey(reference string) string {
 	return lookAlikeReplacer.Replace(strings.TrimPrefix(reference, payment.ReferencePrefix))
 }
 
-// normalizeIdentifier keeps only letters and digits, in upper case.
-func normalizeIdentifier(text string) string {
+// NormalizeIdentifier keeps only letters and digits, in upper case.
+func NormalizeIdentifier(text string) string {
 	return nonAlphanumericPattern.ReplaceAllString(strings.ToUpper(text), "")
 }

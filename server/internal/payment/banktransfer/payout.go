@@ -74,7 +74,7 @@ func (g *Gateway) Payout(ctx context.Context, reference string, account api.Bank
 
 // MarkPayoutPaid records that the pending payoutID was sent as bankTransactionID.
 func MarkPayoutPaid(tx *database.Session, payoutID uuid.UUID, bankTransactionID string) (*Payout, error) {
-	bankTransactionID = normalizeIdentifier(bankTransactionID)
+	bankTransactionID = NormalizeIdentifier(bankTransactionID)
 	if bankTransactionID == "" {
 		return nil, errInvalidTransactionID
 	}
