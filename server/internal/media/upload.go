@@ -16,6 +16,10 @@ import (
 // MaxUploadBytes is the size limit of one image file.
 const MaxUploadBytes = 15 << 20
 
+// uploadTimeout replaces the request's shorter one. The app waits longer for an upload,
+// and a retry would cost its user the data again.
+const uploadTimeout = time.Minute
+
 var errInvalidPurpose = apperror.NewInvalidField("invalid_input", "purpose", "Choose one of the options.")
 
 var uploadLimit = ratelimit.Limit{
@@ -30,6 +34,8 @@ func (s *Service) UploadMedia(ctx context.Context, ownerID uuid.UUID, purpose ap
 	if !purpose.Valid() {
 		return api.Media{}, errInvalidPurpose
 	}
+	ctx, cancel := context.WithTimeout(context.WithoutCancel(ctx), uploadTimeout)
+	defer cancel()
 	session := s.DB.NewSession(ctx)
 	if err := uploadLimit.RecordAttempt(session, ownerID.String()); err != nil {
 		return api.Media{}, err
