@@ -2,6 +2,7 @@ package dispute
 
 import (
 	"fmt"
+	"slices"
 	"strings"
 
 	"github.com/google/uuid"
@@ -10,8 +11,11 @@ import (
 	"ulofix/server/api"
 	"ulofix/server/internal/apperror"
 	"ulofix/server/internal/database"
+	"ulofix/server/internal/deeplink"
 	"ulofix/server/internal/engagement"
+	"ulofix/server/internal/escrow"
 	"ulofix/server/internal/money"
+	"ulofix/server/internal/notification"
 )
 
 // ResolveDispute carries out an admin's decision: the client gets the award, which is at most
@@ -44,8 +48,27 @@ func ResolveDispute(tx *database.Session, disputeID uuid.UUID, decision api.Reso
 	if err != nil {
 		return nil, fmt.Errorf("resolve dispute %s: %w", disputeID, err)
 	}
-	settled := work.GetEscrow()
-	body := fmt.Sprintf("For “%s”, %s was refunded to the client and %s was paid to the %s.", settled.Title,
-		money.FormatNaira(clientKobo), money.FormatNaira(professionalKobo), lo.Ternary(settled.RefType == api.RefTypeJob, "artisan", "supplier"))
-	return resolved, engagement.NotifyParties(tx, work, resolved.buildNotification("Dispute decided", body), nil)
+	return resolved, announceDecision(tx, work, resolved)
+}
+
+func announceDecision(tx *database.Session, work escrow.Engagement, resolved *Dispute) error {
+	settled, refund := work.GetEscrow(), money.FormatNaira(*resolved.ResolutionKoboToClient)
+	body := fmt.Sprintf("For “%s”, %s was refunded to the client and %s was paid to the %s.", settled.Title, refund,
+		money.FormatNaira(*resolved.ResolutionKoboToProfessional), lo.Ternary(settled.RefType == api.RefTypeJob, "artisan", "supplier"))
+	if err := engagement.NotifyParties(tx, work, resolved.buildNotification("Dispute decided", body), nil); err != nil {
+		return err
+	}
+
+	// A payer who has lost access to the work is no longer a party, but the refund is still theirs.
+	clientIDs, err := work.ListClientIDs(tx)
+	if err != nil || settled.RefundedKobo == 0 || slices.Contains(clientIDs, settled.PayerID) {
+		return err
+	}
+	return notification.NotifyUsers(tx, notification.Content{
+		Kind:     api.NotificationKindPayment,
+		Title:    "Payment refunded to your wallet",
+		Body:     fmt.Sprintf("%s of your payment for “%s” is in your wallet.", refund, settled.Title),
+		Link:     deeplink.Wallet,
+		SendPush: true,
+	}, settled.PayerID)
 }

@@ -1,14 +1,10 @@
 package escrow
 
 import (
-	"context"
-	"time"
-
 	"github.com/google/uuid"
 	"github.com/samber/lo"
 
 	"ulofix/server/api"
-	"ulofix/server/internal/database"
 	"ulofix/server/internal/user"
 )
 
@@ -53,29 +49,4 @@ func (s Summary) ToAPI() api.Escrow {
 		SettledAt:     s.SettledAt,
 		CreatedAt:     s.CreatedAt,
 	}
-}
-
-// A union lets a list of both sides merge two index scans. "payer_id = ? OR payee_id = ?" would sort every row.
-const escrowsByPartySQL = `(
-	SELECT payer_id AS party_id, 'client' AS side, * FROM escrows
-	UNION ALL
-	SELECT payee_id, 'professional', * FROM escrows) AS escrows`
-
-var newestFundedFirst = database.Keyset[Summary, time.Time]{
-	KeyColumn:   "escrows.funded_at",
-	IDColumn:    "escrows.id",
-	Descending:  true,
-	GetPosition: func(row Summary) (time.Time, uuid.UUID) { return *row.FundedAt, row.ID },
-}
-
-// ListEscrows returns the funded escrows that userID paid or is paid from.
-func (s *Service) ListEscrows(ctx context.Context, userID uuid.UUID, params api.ListEscrowsParams) (api.EscrowPage, error) {
-	query := s.DB.NewSession(ctx).Table(escrowsByPartySQL).Select(SummaryColumns).Joins(SummaryJoins).
-		Where("escrows.party_id = ? AND escrows.funded_at IS NOT NULL", userID)
-	if params.Side != nil {
-		query = query.Where("escrows.side = ?", *params.Side)
-	}
-	rows, nextCursor, err := database.FindPage(query, database.NewPageRequest(params.Cursor, params.Limit), newestFundedFirst)
-	items := lo.Map(rows, func(row Summary, _ int) api.Escrow { return row.ToAPI() })
-	return api.EscrowPage{Items: items, NextCursor: nextCursor}, err
 }

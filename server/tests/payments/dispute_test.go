@@ -160,3 +160,16 @@ func TestConcurrentResolutionsSettleOnce(t *testing.T) {
 	require.Equal(t, 5_000*money.Naira, job.Client.GetWallet(t).BalanceKobo)
 	require.Equal(t, 1, countNotifications(t, job.Client, "Dispute decided"))
 }
+
+func TestRemovedManagerIsToldOnlyOfTheirRefund(t *testing.T) {
+	t.Parallel()
+	server := testserver.New(t)
+	options, removeManager := hireManager(t, server)
+	job := server.CreateFundedJob(t, options)
+	removeManager()
+
+	resolveDispute(t, server, raiseDispute(t, job.Artisan, job.Escrow.ID).ID, totalKobo).RequireSuccess(t)
+
+	require.Equal(t, 1, countNotifications(t, job.Payer, "Payment refunded to your wallet"))
+	require.Zero(t, countNotifications(t, job.Payer, "Dispute decided"))
+}

@@ -75,6 +75,9 @@ func TestListEscrows(t *testing.T) {
 
 		require.Equal(t, []uuid.UUID{earned.Escrow.ID}, actual)
 	})
+	t.Run("refuses a malformed cursor", func(t *testing.T) {
+		require.Equal(t, "invalid_cursor", caller.Get(t, "/escrows?cursor=malformed").Error.Code)
+	})
 	t.Run("runs the same statements for any page size", func(t *testing.T) {
 		expected := server.CountStatements(func() { listEscrows(t, caller, "limit=1") })
 
