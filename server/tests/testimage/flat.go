@@ -25,9 +25,9 @@ var (
 func NewFlatJPEG(width, height int) []byte {
 	header := NewNoiseJPEG(blockSidePixels, blockSidePixels, 50)
 	header = header[:bytes.Index(header, scanMarker)+scanHeaderBytes]
-	frame := header[bytes.Index(header, frameMarker):]
-	binary.BigEndian.PutUint16(frame[5:], uint16(height))
-	binary.BigEndian.PutUint16(frame[7:], uint16(width))
+	_, frame, _ := bytes.Cut(header, frameMarker)
+	binary.BigEndian.PutUint16(frame[3:], uint16(height))
+	binary.BigEndian.PutUint16(frame[5:], uint16(width))
 
 	blockCount := countBlocks(width) * countBlocks(height)
 	return slices.Concat(header, bytes.Repeat(greyBlock, blockCount), endMarker)
