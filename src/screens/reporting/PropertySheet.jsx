@@ -4,11 +4,11 @@ import { useProperties, useUnits } from '../../api/properties';
 import {
   AppText,
   BottomSheet,
-  Button,
   Column,
   ListRow,
   QueryFallback,
   SearchInput,
+  ShowMoreButton,
 } from '../../components';
 import { joinParts } from '../../utils/text';
 
@@ -97,14 +97,7 @@ function OptionList({ query, children: renderOption }) {
     <Column gap="none">
       {query.data.map(renderOption)}
       {query.data.length === 0 && <AppText color="textSecondary">Nothing found.</AppText>}
-      {query.hasNextPage && (
-        <Button
-          label="Show more"
-          variant="text"
-          isPending={query.isFetchingNextPage}
-          onPress={query.fetchNextPage}
-        />
-      )}
+      <ShowMoreButton query={query} />
     </Column>
   );
 }
