@@ -17,7 +17,7 @@ CREATE INDEX ON notifications (push_due_at) WHERE push_due_at IS NOT NULL;
 CREATE INDEX ON notifications (user_id) WHERE NOT is_read;
 
 -- A thread's id is its escrow's. The user and property ids are copied from the escrow and its job,
--- where they never change, so that a membership check reads one row.
+-- so that a membership check reads one row. Only the job's occupant can change afterwards.
 CREATE TABLE threads (
     id uuid PRIMARY KEY REFERENCES escrows,
     professional_id uuid NOT NULL REFERENCES users,
@@ -42,7 +42,11 @@ CREATE VIEW thread_members AS
 UNION ALL
     SELECT id, buyer_id FROM threads WHERE buyer_id IS NOT NULL
 UNION ALL
-    SELECT id, occupant_id FROM threads WHERE occupant_id IN (requester_id, payer_id)
+    -- An occupant who raised the job always keeps it. Another loses it if their lease's dates change.
+    SELECT id, occupant_id
+    FROM threads
+    WHERE occupant_id = requester_id OR (occupant_id = payer_id AND occupant_id =
+        (SELECT jobs.occupant_id FROM escrows JOIN jobs ON jobs.id = escrows.job_id WHERE escrows.id = threads.id))
 UNION ALL
     SELECT id, user_id
     FROM threads

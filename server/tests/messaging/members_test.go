@@ -60,6 +60,24 @@ func TestRemovedManagerLosesEvenTheThreadOfAJobThatTheyReportedAndPaid(t *testin
 	require.Zero(t, getUnreadCounts(t, fixture.manager).MessageCount)
 }
 
+func TestPayerLosesTheThreadWithTheirOccupancyOfTheJob(t *testing.T) {
+	t.Parallel()
+	fixture := createPropertyChat(t)
+	payer := fixture.manager
+	job := fixture.server.CreateQuotedJob(t, testserver.JobOptions{Client: fixture.tenancy.Landlord, PropertyID: &fixture.tenancy.Property.ID})
+	setOccupant := func(occupantID *uuid.UUID) {
+		require.NoError(t, fixture.server.NewSession(t).Exec("UPDATE jobs SET occupant_id = ? WHERE id = ?", occupantID, job.ID).Error)
+	}
+	setOccupant(&payer.ID)
+	fixture.server.PayEscrow(t, payer.AcceptQuote(t, job.Quote.ID))
+	fixture.removeMember(t, payer)
+	require.Len(t, listThreads(t, payer), 1)
+
+	setOccupant(nil)
+
+	require.Empty(t, listThreads(t, payer))
+}
+
 func TestNonMemberGetsNotFoundFromEveryThreadRoute(t *testing.T) {
 	t.Parallel()
 	fixture := createChat(t)
