@@ -97,6 +97,10 @@ func (row *leaseRow) toAPI(today calendar.Date) api.Lease {
 		NextDueDate:           row.NextDueDate,
 		AllowedActions:        row.listAllowedActions(today),
 	}
+	// The contact is whoever manages the property now, whom a former tenant needs only to settle arrears.
+	if row.hasEnded(today) && row.ArrearsKobo == 0 {
+		described.LandlordContact.Phone = nil
+	}
 	if row.TenantUserID != nil {
 		described.Tenant = new(user.NewContact(*row.TenantUserID, row.TenantName, row.TenantPhone))
 	}

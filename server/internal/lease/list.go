@@ -2,6 +2,7 @@ package lease
 
 import (
 	"context"
+	"database/sql"
 
 	"github.com/google/uuid"
 	"github.com/samber/lo"
@@ -10,6 +11,7 @@ import (
 	"ulofix/server/api"
 	"ulofix/server/internal/calendar"
 	"ulofix/server/internal/database"
+	"ulofix/server/internal/property"
 )
 
 const isOpenSQL = "leases.status <> 'ended' AND end_date >= ?"
@@ -44,7 +46,7 @@ func listLeases(session *database.Session, userID uuid.UUID, filter api.LeaseFil
 }
 
 func selectFiltered(session *database.Session, userID uuid.UUID, filter api.LeaseFilter) (*gorm.DB, leaseKeyset) {
-	inPortfolio := session.Where("property_id = ANY(ARRAY(SELECT property_id FROM property_access WHERE user_id = ?))", userID)
+	inPortfolio := session.Where("property_id = ANY("+property.VisibleIDsSQL+")", sql.Named("user_id", userID))
 	switch filter {
 	case api.LeaseFilterOwn:
 		return session.Where("tenant_user_id = ?", userID), latestStartFirst

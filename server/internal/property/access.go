@@ -9,6 +9,11 @@ import (
 	"ulofix/server/internal/database"
 )
 
+// VisibleIDsSQL is the array of the ids of the properties that @user_id may see. Comparing a column
+// with ANY of it always uses that column's index. A join to the view may not: one large org raises
+// the planner's row estimate for every user, until it scans the whole table.
+const VisibleIDsSQL = "ARRAY(SELECT property_id FROM property_access WHERE user_id = @user_id)"
+
 // Access is one user's row in the property_access view.
 type Access struct {
 	Role       api.PropertyRole

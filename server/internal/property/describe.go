@@ -39,7 +39,8 @@ const (
 )
 
 // These are subqueries and not joins, because PostgreSQL then runs them only for the rows of the page.
-const propertyColumnsSQL = `properties.*, property_access.role, ` + ownerNameSQL + ` AS owner_name,
+const propertyColumnsSQL = `properties.*, ` + ownerNameSQL + ` AS owner_name,
+	(SELECT role FROM property_access WHERE user_id = @user_id AND property_id = properties.id LIMIT 1) AS role,
 	(SELECT name FROM named_orgs WHERE id = manager_org_id AND owner_user_id IS DISTINCT FROM properties.owner_user_id) AS manager_org_name,
 	(SELECT count(*) FROM units WHERE property_id = properties.id AND archived_at IS NULL) AS unit_count,
 	(SELECT count(*) FROM jobs WHERE property_id = properties.id AND ` + isActiveJobSQL + `) AS active_job_count,
@@ -56,14 +57,16 @@ const matchesSearchSQL = `properties.name ILIKE @pattern OR address ILIKE @patte
 const MatchesTenantSQL = `(invite_email ILIKE @pattern OR offplatform_tenant_name ILIKE @pattern
 	OR (SELECT name FROM users WHERE id = tenant_user_id) ILIKE @pattern)`
 
-func selectVisible(session *database.Session, userID uuid.UUID) *gorm.DB {
-	return session.Table("property_access").Joins("JOIN properties ON properties.id = property_id").Where("user_id = ?", userID)
+// selectRows does not authorize: a row that userID may not see has an empty Role.
+func selectRows(session *database.Session, userID uuid.UUID) *gorm.DB {
+	return session.Table("properties").Select(propertyColumnsSQL, sql.Named("user_id", userID), sql.Named("today", session.GetToday()))
 }
 
 func selectMatching(session *database.Session, userID uuid.UUID, params api.ListPropertiesParams) *gorm.DB {
-	query := selectVisible(session, userID).Where(lo.Ternary(lo.FromPtr(params.Archived), "archived_at IS NOT NULL", "archived_at IS NULL"))
+	query := selectRows(session, userID).Where("id = ANY("+VisibleIDsSQL+")", sql.Named("user_id", userID)).
+		Where(lo.Ternary(lo.FromPtr(params.Archived), "archived_at IS NOT NULL", "archived_at IS NULL"))
 	if lo.FromPtr(params.Owned) {
-		query = query.Where("role = 'owner'")
+		query = query.Where("owner_user_id = ?", userID)
 	}
 	if params.OrgID != nil {
 		query = query.Where("manager_org_id = ?", params.OrgID)
@@ -102,7 +105,7 @@ func (row propertyRow) toAPI() api.Property {
 // ListProperties returns the properties that userID may see, by name or else by address.
 func (s *Service) ListProperties(ctx context.Context, userID uuid.UUID, params api.ListPropertiesParams) (api.PropertyPage, error) {
 	session := s.DB.NewSession(ctx)
-	query := selectMatching(session, userID, params).Select(propertyColumnsSQL, sql.Named("today", session.GetToday()))
+	query := selectMatching(session, userID, params)
 	rows, nextCursor, err := database.FindPage(query, database.NewPageRequest(params.Cursor, params.Limit), database.Keyset[propertyRow, string]{
 		KeyColumn:   "name_or_address",
 		IDColumn:    "properties.id",
@@ -116,8 +119,8 @@ func (s *Service) ListProperties(ctx context.Context, userID uuid.UUID, params a
 func (s *Service) ListPropertyIDs(ctx context.Context, userID uuid.UUID, params api.ListPropertyIDsParams) (api.PropertyIDs, error) {
 	filters := api.ListPropertiesParams{Search: params.Search, Owned: params.Owned, OrgID: params.OrgID}
 	propertyIDs := []uuid.UUID{}
-	err := selectMatching(s.DB.NewSession(ctx), userID, filters).
-		Order("name_or_address, properties.id").Limit(maxListedIDs).Pluck("properties.id", &propertyIDs).Error
+	err := selectMatching(s.DB.NewSession(ctx), userID, filters).Select("id").
+		Order("name_or_address, id").Limit(maxListedIDs).Pluck("id", &propertyIDs).Error
 	return api.PropertyIDs{IDs: propertyIDs}, err
 }
 
@@ -128,10 +131,12 @@ func (s *Service) GetProperty(ctx context.Context, userID, propertyID uuid.UUID)
 
 // DescribeProperty returns propertyID as userID sees it, or ErrNotFound.
 func DescribeProperty(session *database.Session, userID, propertyID uuid.UUID) (api.Property, error) {
-	query := selectVisible(session, userID).Select(propertyColumnsSQL, sql.Named("today", session.GetToday()))
-	row, err := database.GetRow[propertyRow](query.Where("properties.id = ?", propertyID), ErrNotFound)
+	row, err := database.GetRow[propertyRow](selectRows(session, userID).Where("id = ?", propertyID), ErrNotFound)
 	if err != nil {
 		return api.Property{}, err
+	}
+	if row.Role == "" {
+		return api.Property{}, ErrNotFound
 	}
 	described := row.toAPI()
 	if slices.Contains(described.AllowedActions, api.PropertyActionInviteOwner) {

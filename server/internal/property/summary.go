@@ -12,24 +12,19 @@ import (
 // Arrears are counted on archived properties too, because they outlive the lease.
 const summarizePortfolioSQL = `
 	WITH visible AS (
-		SELECT id AS property_id, archived_at IS NOT NULL AS is_archived
-		FROM property_access JOIN properties ON id = property_id
-		WHERE user_id = @user_id
+		SELECT array_agg(id) AS ids, array_agg(id) FILTER (WHERE archived_at IS NULL) AS current_ids
+		FROM properties WHERE id = ANY(` + VisibleIDsSQL + `)
 	)
-	SELECT
-		(SELECT count(*) FROM visible WHERE NOT is_archived) AS property_count,
-		(SELECT count(*) FROM visible JOIN units USING (property_id) WHERE NOT is_archived AND archived_at IS NULL) AS unit_count,
-		occupancy.*, arrears.*
-	FROM (
+	SELECT cardinality(current_ids) AS property_count,
+		(SELECT count(*) FROM units WHERE property_id = ANY(current_ids) AND archived_at IS NULL) AS unit_count,
+		lease_totals.*
+	FROM visible, LATERAL (
 		SELECT count(*) FILTER (WHERE is_lease_current(leases, @today)) AS occupied_unit_count,
-			count(*) FILTER (WHERE is_lease_expiring(leases, @today)) AS expiring_lease_count
-		FROM visible JOIN leases USING (property_id)
-		WHERE status <> 'ended'
-	) AS occupancy, (
-		SELECT count(*) AS arrears_lease_count, CAST(sum(calculate_arrears(leases, @today)) AS bigint) AS arrears_kobo
-		FROM visible JOIN leases USING (property_id)
-		WHERE unpaid_from <= @today
-	) AS arrears`
+			count(*) FILTER (WHERE is_lease_expiring(leases, @today)) AS expiring_lease_count,
+			count(*) FILTER (WHERE unpaid_from <= @today) AS arrears_lease_count,
+			CAST(sum(calculate_arrears(leases, @today)) AS bigint) AS arrears_kobo
+		FROM leases WHERE property_id = ANY(ids)
+	) AS lease_totals`
 
 // SummarizePortfolio totals the properties that userID may see, in one statement.
 func SummarizePortfolio(session *database.Session, userID uuid.UUID) (api.PortfolioSummary, error) {

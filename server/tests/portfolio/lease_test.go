@@ -213,3 +213,14 @@ func TestTenantsContactIsTheHiredManagerOrElseTheOwner(t *testing.T) {
 
 	require.Equal(t, &manager.Phone, getLeaseDetail(t, tenancy.Tenant, tenancy.Lease.ID).Lease.LandlordContact.Phone)
 }
+
+func TestFormerTenantWithoutArrearsGetsNoPhoneNumber(t *testing.T) {
+	t.Parallel()
+	fixture := createVacancy(t)
+	tenant, current := fixture.createAcceptedLease(t, fixture.buildMonthlyRequest(t))
+	fixture.recordRent(t, current.ID, current.RentKobo)
+
+	fixture.endLease(t, current.ID, fixture.getToday(t)).RequireSuccess(t)
+
+	require.Nil(t, getLeaseDetail(t, tenant, current.ID).Lease.LandlordContact.Phone)
+}
