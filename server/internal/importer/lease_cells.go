@@ -45,14 +45,15 @@ func newLeaseParser(table *spreadsheet.Table, today calendar.Date) leaseParser {
 
 // readLease returns nil for a row that describes no lease, or that has a problem.
 func (p leaseParser) readLease(reader *rowReader) *lease.Lease {
-	if lo.EveryBy(leaseColumns, func(column *spreadsheet.Column) bool { return reader.GetCell(column).IsBlank() }) {
+	if lo.EveryBy(leaseColumns, func(column *spreadsheet.Column) bool { return isVacant(reader.GetCell(column)) }) {
 		return nil
 	}
 	if reader.GetCell(unitColumn).IsBlank() {
 		reader.addProblem(unitColumn, "Name the unit that is let, such as Flat 1 or Whole house.")
 	}
 	parsed := &lease.Lease{
-		InviteEmail: readOptional(reader, emailColumn, parseEmail),
+		OffplatformTenantName: readOptional(reader, tenantNameColumn, newTextParser(maxNameLength)),
+		InviteEmail:           readOptional(reader, emailColumn, parseEmail),
 		Terms: lease.Terms{
 			RentKobo:  readRequired(reader, rentColumn, parsePrice),
 			RentCycle: p.readCycle(reader),
@@ -94,6 +95,10 @@ func (p leaseParser) parseDate(cell spreadsheet.Cell) (calendar.Date, error) {
 	return cell.ParseDate()
 }
 
+func isVacant(cell spreadsheet.Cell) bool {
+	return cell.IsBlank() || strings.EqualFold(cell.Text, "vacant")
+}
+
 func findCycle(text string) api.RentCycle {
 	return cyclesBySpelling[cycleFillerPattern.ReplaceAllString(spreadsheet.FoldWords(text), "")]
 }
@@ -112,7 +117,8 @@ func formatLease(parsed *lease.Lease) string {
 		return ""
 	}
 	const layout = "2 Jan 2006"
+	tenant := joinParts(" · ", parsed.OffplatformTenantName, lo.CoalesceOrEmpty(parsed.InviteEmail, "No tenant email"))
 	return fmt.Sprintf("%s\n%s to %s\n%s %s · %s paid",
-		lo.CoalesceOrEmpty(parsed.InviteEmail, "No tenant email"), parsed.StartDate.Format(layout), parsed.EndDate.Format(layout),
+		tenant, parsed.StartDate.Format(layout), parsed.EndDate.Format(layout),
 		money.FormatNaira(parsed.RentKobo), parsed.RentCycle, money.FormatNaira(parsed.PaidKobo))
 }

@@ -29,11 +29,12 @@ func (p *portfolioPlanner) planLease(reader *rowReader, unit property.Unit, pars
 	p.newLeases = append(p.newLeases, added)
 }
 
-// isDescribedBy ignores what happens to a stored lease afterwards: payments and an early end.
-// So importing a file again does not bring back a lease that was ended.
+// isDescribedBy ignores what happens to a stored lease afterwards: payments, an early end, and the
+// tenant's name giving way to their account. So importing a file again does not bring back a lease that was ended.
 func (l indexedLease) isDescribedBy(parsed lease.Lease) bool {
 	if l.rowNumber != 0 {
-		return l.Terms == parsed.Terms && l.InviteEmail == parsed.InviteEmail && l.PaidKobo == parsed.PaidKobo
+		return l.Terms == parsed.Terms && l.InviteEmail == parsed.InviteEmail && l.PaidKobo == parsed.PaidKobo &&
+			l.OffplatformTenantName == parsed.OffplatformTenantName
 	}
 	if l.EndDate.Before(parsed.EndDate) && l.Status == api.LeaseStatusEnded {
 		parsed.EndDate = l.EndDate

@@ -4,7 +4,7 @@ const (
 	panelPadding = 4.0
 	columnGap    = 4.0
 	// headingClearance keeps a heading on the page of the block that follows it.
-	headingClearance = 58.0
+	headingClearance = 52.0
 )
 
 // Field is a value under its label.

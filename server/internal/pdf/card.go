@@ -28,7 +28,7 @@ type Photo struct {
 	Content []byte
 }
 
-// AddCard adds card under a rule.
+// AddCard adds card above a rule.
 func (d *Document) AddCard(card Card) {
 	photosLeft := pageWidth - pageMargin - float64(len(card.Photos))*(photoWidth+photoGap) + photoGap
 	rows := card.buildRows(photosLeft - columnGap - pageMargin)
@@ -36,10 +36,7 @@ func (d *Document) AddCard(card Card) {
 	if len(card.Photos) > 0 {
 		height = max(height, photoHeight+styleCaption.lineHeight)
 	}
-	if !d.reserveHeight(panelPadding + height) {
-		d.drawRule(d.top)
-		d.top += panelPadding
-	}
+	d.reserveHeight(height + panelPadding)
 
 	rowTop := d.top
 	for _, row := range rows {
@@ -48,7 +45,8 @@ func (d *Document) AddCard(card Card) {
 	for index, photo := range card.Photos {
 		d.drawPhoto(photo, photosLeft+float64(index)*(photoWidth+photoGap))
 	}
-	d.top += height + panelPadding
+	d.drawRule(d.top + height + panelPadding)
+	d.top += height + 2*panelPadding
 }
 
 func (c Card) buildRows(width float64) [][]textBox {
@@ -77,5 +75,5 @@ func (d *Document) drawPhoto(photo Photo, left float64) {
 	d.canvas.ClipRoundedRect(left, d.top, photoWidth, photoHeight, cornerRadius, false)
 	d.canvas.ImageOptions(imageName, left+(photoWidth-width)/2, d.top+(photoHeight-height)/2, width, height, false, options, 0, "")
 	d.canvas.ClipEnd()
-	d.drawText(d.top+photoHeight, textBox{text: photo.Caption, style: styleCaption, left: left, width: photoWidth})
+	d.drawText(d.top+photoHeight+photoGap/2, textBox{text: photo.Caption, style: styleCaption, left: left, width: photoWidth})
 }

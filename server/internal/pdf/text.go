@@ -21,7 +21,7 @@ var (
 	boldFont []byte
 
 	getParsedFont = sync.OnceValue(func() *sfnt.Font { return lo.Must(sfnt.Parse(regularFont)) })
-	// fpdf draws a combining tone mark at lower-case height, inside a capital. These equivalent
+	// fpdf draws a combining tone mark at a fixed height, too low for a capital. These equivalent
 	// spellings use the font's accented capital and combine the dot below instead.
 	capitalToneReplacer = strings.NewReplacer(
 		"Ọ\u0300", "Ò\u0323", "Ọ\u0301", "Ó\u0323", "Ẹ\u0300", "È\u0323", "Ẹ\u0301", "É\u0323",

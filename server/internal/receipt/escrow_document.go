@@ -54,7 +54,7 @@ func (r escrowReceipt) buildDocument(issuedAt time.Time) *pdf.Document {
 
 	document.AddHeading("Where the money is")
 	document.AddTable(transferColumns, r.addTransfers)
-	document.AddNote("Ulofix holds each payment in escrow until the work or delivery is confirmed, and charges no fee. Refunds go to the payer's Ulofix wallet.")
+	document.AddNote("Ulofix holds each payment in escrow until the work or delivery is confirmed, and charges no fee. Refunds go to the payer's wallet.")
 	return document
 }
 

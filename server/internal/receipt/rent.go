@@ -29,7 +29,7 @@ func buildRentDocument(payment api.RentPayment, tenancy api.Lease, issuedAt time
 	if payment.IsVoided {
 		status = pdf.Figure{Label: "Status", Value: "Void: not proof of payment", Tone: pdf.ToneDanger}
 	}
-	tenantName := lo.CoalesceOrEmpty(lo.FromPtr(tenancy.Tenant).Name, tenancy.InviteEmail, "The tenant of "+tenancy.UnitLabel)
+	tenantName := lo.CoalesceOrEmpty(lo.FromPtr(tenancy.Tenant).Name, lo.FromPtr(tenancy.OffplatformTenantName), tenancy.InviteEmail, "The tenant of "+tenancy.UnitLabel)
 
 	document := pdf.NewDocument("Rent receipt", payment.ReceiptNumber, issuedAt)
 	document.AddTitle("Rent for " + tenancy.UnitLabel)

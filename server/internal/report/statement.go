@@ -29,8 +29,8 @@ const listPropertySpendSQL = ownerScopeSQL + escrowMonthsSQL + `
 	ORDER BY properties.name_or_address, properties.id`
 
 const listRentPaymentsSQL = ownerScopeSQL + `
-	SELECT scope.property_id, units.label AS unit_label, coalesce(nullif(users.name, ''), invite_email) AS tenant_name,
-		receipt_number, paid_on, amount_kobo
+	SELECT scope.property_id, units.label AS unit_label, receipt_number, paid_on, amount_kobo,
+		coalesce(nullif(users.name, ''), nullif(offplatform_tenant_name, ''), invite_email) AS tenant_name
 	FROM scope
 	JOIN leases USING (property_id)
 	JOIN rent_payments ON lease_id = leases.id

@@ -25,6 +25,7 @@ var (
 	// ambiguousPattern matches a separator that could start either the decimals or a group of thousands.
 	ambiguousPattern = regexp.MustCompile(`^([1-9]\d{0,2}\.\d{3}|\d+,\d{1,2})$`)
 	plainPattern     = regexp.MustCompile(`^\d+(\.\d+)?$`)
+	exponentPattern  = regexp.MustCompile(`^\d(\.\d{1,20})?[eE]\+?\d\d?$`)
 	// decimalPointPattern matches 1,200,000.50 and 1 200 000.50.
 	decimalPointPattern = regexp.MustCompile(`^[1-9]\d{0,2}((,\d{3})+|([ '’]\d{3})+)(\.\d+)?$`)
 	// decimalCommaPattern matches 1.200.000,50 and 1 200 000,50.
@@ -60,6 +61,13 @@ func (c Cell) parseNumber(digits, invalidPredicate string) (decimal.Decimal, err
 		digits = c.number
 	case ambiguousPattern.MatchString(digits):
 		return decimal.Zero, c.NewError("can be read in two ways. Use commas for thousands and a full stop for decimals, like 12,500.50.")
+	case exponentPattern.MatchString(digits):
+		// Excel saves what it displays, so 1.23E+06 may have been 1,234,567.
+		value := decimal.RequireFromString(digits)
+		if value.Exponent() > 0 {
+			return decimal.Zero, c.NewError("may have lost some digits. Write the number in full.")
+		}
+		digits = value.String()
 	case decimalPointPattern.MatchString(digits):
 		digits = decimalPointReplacer.Replace(digits)
 	case decimalCommaPattern.MatchString(digits):

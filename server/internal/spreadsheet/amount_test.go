@@ -12,7 +12,7 @@ var koboByText = map[string]money.Kobo{
 	"12,500": 1_250_000, "₦12,500": 1_250_000, "N12500": 1_250_000, "NGN 12,500.00": 1_250_000, "#12,500": 1_250_000,
 	"12500 Naira": 1_250_000, "19.99": 1_999, "0": 0, "₦1,200,000": 120_000_000, "1 200 000": 120_000_000,
 	"1.200.000": 120_000_000, "1.200.000,50": 120_000_050, "1.2m": 120_000_000, "₦850k": 85_000_000,
-	"83333.33333": 8_333_333, "10212.525": 1_021_253, "19.989999999999998": 1_999,
+	"83333.33333": 8_333_333, "10212.525": 1_021_253, "19.989999999999998": 1_999, "9.500E+03": 950_000,
 }
 
 func TestParseAmountReadsTheUsualSpellings(t *testing.T) {
@@ -33,11 +33,17 @@ func TestParseAmountRefusesAnAmbiguousSeparator(t *testing.T) {
 }
 
 func TestParseAmountRefusesWhatIsNotNaira(t *testing.T) {
-	for _, text := range []string{"-500", "(500)", "$500", "1.2E+06", "1,20,00", "12,5000", "50.50k", "500-600", "ten", "₦"} {
+	for _, text := range []string{"-500", "(500)", "$500", "1,20,00", "12,5000", "50.50k", "500-600", "ten", "₦"} {
 		_, err := Cell{Text: text}.ParseAmount()
 
 		require.ErrorContains(t, err, "is not an amount in Naira", text)
 	}
+}
+
+func TestParseAmountRefusesAnExponentThatHidesDigits(t *testing.T) {
+	_, err := Cell{Text: "1.23E+06"}.ParseAmount()
+
+	require.ErrorContains(t, err, "may have lost some digits")
 }
 
 func TestParseCountReadsWholeNumbers(t *testing.T) {

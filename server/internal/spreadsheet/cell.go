@@ -13,7 +13,11 @@ import (
 	"ulofix/server/internal/apperror"
 )
 
-const maxQuotedLength = 40
+const (
+	maxQuotedLength = 40
+	// zeroWidthJoiner is invisible, but holds some emoji together.
+	zeroWidthJoiner = '\u200D'
+)
 
 var (
 	// blankSpellings are what people type for "nothing here".
@@ -64,7 +68,7 @@ func shortenText(text string) string {
 // cleanText composes accents, collapses white space and removes invisible characters.
 func cleanText(text string) string {
 	visible := strings.Map(func(character rune) rune {
-		if !unicode.IsSpace(character) && unicode.In(character, unicode.Cc, unicode.Cf) {
+		if !unicode.IsSpace(character) && character != zeroWidthJoiner && unicode.In(character, unicode.Cc, unicode.Cf) {
 			return -1
 		}
 		return character

@@ -22,6 +22,17 @@ func TestImportStoresTheLeaseAsWritten(t *testing.T) {
 	require.Equal(t, 300_000*money.Naira, lease.ArrearsKobo)
 }
 
+func TestImportLetsAUnitToANamedTenantButNotToVacant(t *testing.T) {
+	t.Parallel()
+	_, landlord := createLandlord(t)
+	content := editLeaseFile("Tenant email", "Tenant", "Ada@Example.com", "Ada Obi") + "5 Yaba;Flat 2;VACANT"
+
+	commitPortfolio(t, landlord, content).RequireSuccess(t)
+
+	statement := downloadJanuaryStatement(t, landlord, listProperties(t, landlord)[0]).ReadPDFText(t)
+	require.Contains(t, statement, "Ada Obi RENT-")
+}
+
 func TestImportSentTwiceAtOnceAddsAndInvitesOnce(t *testing.T) {
 	t.Parallel()
 	server, landlord := createLandlord(t)
