@@ -1,0 +1,44 @@
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Amount, AppText, Card, Column } from '../../components';
+import { formatNaira } from '../../utils/money';
+import { MonthlyBars } from './MonthlyBars';
+import { formatMonth } from './months';
+
+const CHART_HEIGHT = 164;
+
+/** A total above its chart. `months` is a list of `{ key, amountKobo }`. */
+export function TotalCard({ label, amountKobo, caption, months, color }) {
+  const [chartWidth, setChartWidth] = useState(0);
+  const monthLabels = months.map(
+    month => `${formatMonth(month.key)}, ${formatNaira(month.amountKobo)}`,
+  );
+  return (
+    <Card gap="sm">
+      <Column accessible gap="none">
+        <AppText variant="label">{label}</AppText>
+        <Amount kobo={amountKobo} variant="display" numberOfLines={1} adjustsFontSizeToFit />
+        <AppText variant="caption">{caption}</AppText>
+      </Column>
+      {amountKobo > 0 && months.length > 1 && (
+        <View
+          accessible
+          role="img"
+          aria-label={`Bar chart. ${monthLabels.join('. ')}`}
+          onLayout={event => setChartWidth(event.nativeEvent.layout.width)}
+          style={styles.chart}
+        >
+          {chartWidth > 0 && (
+            <MonthlyBars months={months} color={color} width={chartWidth} height={CHART_HEIGHT} />
+          )}
+        </View>
+      )}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  // Victory's container would otherwise capture the touches that scroll the screen.
+  chart: { height: CHART_HEIGHT, pointerEvents: 'box-only' },
+});
