@@ -29,7 +29,8 @@ async function downloadFile(page, buttonName) {
 
 test('a manager reads the spending report and exports it', async ({ api, openApp }) => {
   const page = await openAfterRepair({ api, openApp }, '/reports/portfolio');
-  await expect(page.getByRole('img', { name: /^Bar chart.*₦13,000\.00/ })).toBeVisible();
+  const chart = page.getByRole('img', { name: /^Bar chart.*₦13,000\.00/ });
+  await expect(chart.locator('path')).toBeVisible();
 
   const content = await downloadFile(page, 'Export');
 

@@ -1,5 +1,3 @@
-// Metro's inline requires evaluate Victory at its first use. Keep every use inside the component,
-// so that it costs nothing at start-up.
 import { VictoryAxis, VictoryBar, VictoryChart } from 'victory-native';
 
 import { colors, typography } from '../../theme';

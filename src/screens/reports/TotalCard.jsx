@@ -1,12 +1,14 @@
-import { useState } from 'react';
+import { lazy, Suspense, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Amount, AppText, Card, Column } from '../../components';
 import { formatNaira } from '../../utils/money';
-import { MonthlyBars } from './MonthlyBars';
 import { formatMonth } from './months';
 
 const CHART_HEIGHT = 164;
+
+// Victory is large, so it is evaluated when the first chart appears and not at start-up.
+const MonthlyBars = lazy(async () => ({ default: (await import('./MonthlyBars')).MonthlyBars }));
 
 /** A total above its chart. `months` is a list of `{ key, amountKobo }`. */
 export function TotalCard({ label, amountKobo, caption, months, color }) {
@@ -30,7 +32,9 @@ export function TotalCard({ label, amountKobo, caption, months, color }) {
           style={styles.chart}
         >
           {chartWidth > 0 && (
-            <MonthlyBars months={months} color={color} width={chartWidth} height={CHART_HEIGHT} />
+            <Suspense>
+              <MonthlyBars months={months} color={color} width={chartWidth} height={CHART_HEIGHT} />
+            </Suspense>
           )}
         </View>
       )}
