@@ -2706,6 +2706,10 @@ paths:
       parameters:
         - { $ref: '#/components/parameters/UserId' }
         - { $ref: '#/components/parameters/Kind' }
+        - name: submitted_at
+          in: query
+          description: The case's `submitted_at`. If the documents or the name have changed since, the answer is 409.
+          schema: { type: string, format: date-time }
       responses:
         '200':
           description: OK
@@ -2724,6 +2728,10 @@ paths:
       parameters:
         - { $ref: '#/components/parameters/UserId' }
         - { $ref: '#/components/parameters/Kind' }
+        - name: submitted_at
+          in: query
+          description: The case's `submitted_at`. If the documents or the name have changed since, the answer is 409.
+          schema: { type: string, format: date-time }
       requestBody:
         required: true
         content:
@@ -3176,6 +3184,38 @@ paths:
             application/json:
               schema: { $ref: '#/components/schemas/BankPayout' }
         default: { $ref: '#/components/responses/Failure' }
+
+  /admin/payouts/{id}/claim:
+    post:
+      operationId: claimPayout
+      summary: Take a pending payout, so that no other admin sends it.
+      tags: [Back office]
+      security:
+        - { adminToken: [] }
+      parameters:
+        - { $ref: '#/components/parameters/Id' }
+      responses:
+        '200':
+          description: OK
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/BankPayout' }
+        default: { $ref: '#/components/responses/Failure' }
+    delete:
+      operationId: releasePayoutClaim
+      summary: "Return an unsent payout to the queue: the caller's own, or another admin's after 24 hours."
+      tags: [Back office]
+      security:
+        - { adminToken: [] }
+      parameters:
+        - { $ref: '#/components/parameters/Id' }
+      responses:
+        '200':
+          description: OK
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/BankPayout' }
+        default: { $ref: '#/components/responses/Failure' }
 components:
   securitySchemes:
     userToken:
@@ -3404,7 +3444,11 @@ components:
       additionalProperties: false
       required: [reason]
       properties:
-        reason: { type: string, minLength: 1, maxLength: 1000, pattern: \S }
+        reason:
+          type: string
+          minLength: 1
+          maxLength: 1000
+          pattern: '[^\s\p{Z}\p{Cc}\p{Cf}]'
 
     PasswordRequest:
       type: object
@@ -3508,8 +3552,16 @@ components:
       type: object
       additionalProperties: false
       properties:
-        name: { type: string, minLength: 1, maxLength: 100, pattern: \S }
-        phone: { type: string, minLength: 1, maxLength: 40, pattern: \S }
+        name:
+          type: string
+          minLength: 1
+          maxLength: 100
+          pattern: '[^\s\p{Z}\p{Cc}\p{Cf}]'
+        phone:
+          type: string
+          minLength: 1
+          maxLength: 40
+          pattern: '[^\s\p{Z}\p{Cc}\p{Cf}]'
 
     AddRoleRequest:
       type: object
@@ -3829,8 +3881,16 @@ components:
       properties:
         id: { type: string, format: uuid }
         category: { $ref: '#/components/schemas/Trade' }
-        title: { type: string, minLength: 1, maxLength: 120, pattern: \S }
-        description: { type: string, minLength: 20, maxLength: 1000, pattern: \S }
+        title:
+          type: string
+          minLength: 1
+          maxLength: 120
+          pattern: '[^\s\p{Z}\p{Cc}\p{Cf}]'
+        description:
+          type: string
+          minLength: 20
+          maxLength: 1000
+          pattern: '[^\s\p{Z}\p{Cc}\p{Cf}]'
         photo_ids:
           type: array
           minItems: 1
@@ -3839,7 +3899,11 @@ components:
         urgency: { $ref: '#/components/schemas/Urgency' }
         property_id: { type: string, format: uuid }
         unit_id: { type: string, format: uuid }
-        address: { type: string, minLength: 1, maxLength: 300, pattern: \S }
+        address:
+          type: string
+          minLength: 1
+          maxLength: 300
+          pattern: '[^\s\p{Z}\p{Cc}\p{Cf}]'
         lat: { $ref: '#/components/schemas/Latitude' }
         lng: { $ref: '#/components/schemas/Longitude' }
         invited_artisan_id:
@@ -3950,7 +4014,11 @@ components:
       additionalProperties: false
       required: [note]
       properties:
-        note: { type: string, minLength: 1, maxLength: 1000, pattern: \S }
+        note:
+          type: string
+          minLength: 1
+          maxLength: 1000
+          pattern: '[^\s\p{Z}\p{Cc}\p{Cf}]'
 
     CreateProgressUpdateRequest:
       type: object
@@ -4029,7 +4097,11 @@ components:
       additionalProperties: false
       required: [desc, type, qty, unit_kobo]
       properties:
-        desc: { type: string, minLength: 1, maxLength: 200, pattern: \S }
+        desc:
+          type: string
+          minLength: 1
+          maxLength: 200
+          pattern: '[^\s\p{Z}\p{Cc}\p{Cf}]'
         type: { $ref: '#/components/schemas/LineType' }
         qty: { $ref: '#/components/schemas/Quantity' }
         unit_kobo: { $ref: '#/components/schemas/PriceKobo' }
@@ -4141,14 +4213,22 @@ components:
       required: [text]
       properties:
         id: { type: string, format: uuid }
-        text: { type: string, minLength: 1, maxLength: 500, pattern: \S }
+        text:
+          type: string
+          minLength: 1
+          maxLength: 500
+          pattern: '[^\s\p{Z}\p{Cc}\p{Cf}]'
 
     AnswerQuestionRequest:
       type: object
       additionalProperties: false
       required: [answer]
       properties:
-        answer: { type: string, minLength: 1, maxLength: 1000, pattern: \S }
+        answer:
+          type: string
+          minLength: 1
+          maxLength: 1000
+          pattern: '[^\s\p{Z}\p{Cc}\p{Cf}]'
         photo_id: { type: string, format: uuid }
 
     Question:
@@ -4203,7 +4283,11 @@ components:
           minItems: 1
           maxItems: 100
           items: { $ref: '#/components/schemas/QuoteItemInput' }
-        reason: { type: string, minLength: 1, maxLength: 1000, pattern: \S }
+        reason:
+          type: string
+          minLength: 1
+          maxLength: 1000
+          pattern: '[^\s\p{Z}\p{Cc}\p{Cf}]'
         photo_id: { type: string, format: uuid }
 
     ChangeOrder:
@@ -4348,7 +4432,11 @@ components:
       additionalProperties: false
       required: [reason]
       properties:
-        reason: { type: string, minLength: 1, maxLength: 2000, pattern: \S }
+        reason:
+          type: string
+          minLength: 1
+          maxLength: 2000
+          pattern: '[^\s\p{Z}\p{Cc}\p{Cf}]'
         evidence_ids: { type: array, maxItems: 8, items: { type: string, format: uuid } }
 
     CreateDisputeStatementRequest:
@@ -4357,7 +4445,11 @@ components:
       required: [text]
       properties:
         id: { type: string, format: uuid }
-        text: { type: string, minLength: 1, maxLength: 2000, pattern: \S }
+        text:
+          type: string
+          minLength: 1
+          maxLength: 2000
+          pattern: '[^\s\p{Z}\p{Cc}\p{Cf}]'
         evidence_ids: { type: array, maxItems: 8, items: { type: string, format: uuid } }
 
     DisputeStatement:
@@ -4430,7 +4522,11 @@ components:
           minLength: 1
           maxLength: 30
           description: Exactly 10 digits once spaces and hyphens are removed.
-        account_name: { type: string, minLength: 1, maxLength: 120, pattern: \S }
+        account_name:
+          type: string
+          minLength: 1
+          maxLength: 120
+          pattern: '[^\s\p{Z}\p{Cc}\p{Cf}]'
         password: { type: string, minLength: 1, maxLength: 200 }
 
     Wallet:
@@ -4675,10 +4771,18 @@ components:
       properties:
         id: { type: string, format: uuid }
         name: { type: string, maxLength: 120 }
-        address: { type: string, minLength: 1, maxLength: 300, pattern: \S }
+        address:
+          type: string
+          minLength: 1
+          maxLength: 300
+          pattern: '[^\s\p{Z}\p{Cc}\p{Cf}]'
         lat: { $ref: '#/components/schemas/Latitude' }
         lng: { $ref: '#/components/schemas/Longitude' }
-        offplatform_owner_name: { type: string, minLength: 1, maxLength: 120, pattern: \S }
+        offplatform_owner_name:
+          type: string
+          minLength: 1
+          maxLength: 120
+          pattern: '[^\s\p{Z}\p{Cc}\p{Cf}]'
         manager_org_id: { type: string, format: uuid }
 
     UpdatePropertyRequest:
@@ -4686,10 +4790,18 @@ components:
       additionalProperties: false
       properties:
         name: { type: string, maxLength: 120 }
-        address: { type: string, minLength: 1, maxLength: 300, pattern: \S }
+        address:
+          type: string
+          minLength: 1
+          maxLength: 300
+          pattern: '[^\s\p{Z}\p{Cc}\p{Cf}]'
         lat: { $ref: '#/components/schemas/Latitude' }
         lng: { $ref: '#/components/schemas/Longitude' }
-        offplatform_owner_name: { type: string, minLength: 1, maxLength: 120, pattern: \S }
+        offplatform_owner_name:
+          type: string
+          minLength: 1
+          maxLength: 120
+          pattern: '[^\s\p{Z}\p{Cc}\p{Cf}]'
 
     SpendingLimitRequest:
       type: object
@@ -4723,7 +4835,11 @@ components:
       additionalProperties: false
       required: [label]
       properties:
-        label: { type: string, minLength: 1, maxLength: 60, pattern: \S }
+        label:
+          type: string
+          minLength: 1
+          maxLength: 60
+          pattern: '[^\s\p{Z}\p{Cc}\p{Cf}]'
 
     PropertyPage:
       type: object
@@ -4925,7 +5041,11 @@ components:
       additionalProperties: false
       required: [name]
       properties:
-        name: { type: string, minLength: 1, maxLength: 120, pattern: \S }
+        name:
+          type: string
+          minLength: 1
+          maxLength: 120
+          pattern: '[^\s\p{Z}\p{Cc}\p{Cf}]'
 
     OrgMember:
       type: object
@@ -5231,8 +5351,16 @@ components:
       required: [name, unit, price_kobo, stock]
       properties:
         id: { type: string, format: uuid }
-        name: { type: string, minLength: 1, maxLength: 120, pattern: \S }
-        unit: { type: string, minLength: 1, maxLength: 30, pattern: \S }
+        name:
+          type: string
+          minLength: 1
+          maxLength: 120
+          pattern: '[^\s\p{Z}\p{Cc}\p{Cf}]'
+        unit:
+          type: string
+          minLength: 1
+          maxLength: 30
+          pattern: '[^\s\p{Z}\p{Cc}\p{Cf}]'
         price_kobo: { $ref: '#/components/schemas/PriceKobo' }
         stock: { type: integer, minimum: 0, maximum: 1000000 }
         photo_id: { type: string, format: uuid }
@@ -5241,8 +5369,16 @@ components:
       type: object
       additionalProperties: false
       properties:
-        name: { type: string, minLength: 1, maxLength: 120, pattern: \S }
-        unit: { type: string, minLength: 1, maxLength: 30, pattern: \S }
+        name:
+          type: string
+          minLength: 1
+          maxLength: 120
+          pattern: '[^\s\p{Z}\p{Cc}\p{Cf}]'
+        unit:
+          type: string
+          minLength: 1
+          maxLength: 30
+          pattern: '[^\s\p{Z}\p{Cc}\p{Cf}]'
         price_kobo: { $ref: '#/components/schemas/PriceKobo' }
         stock: { type: integer, minimum: 0, maximum: 1000000 }
         photo_id: { type: string, format: uuid }
@@ -5268,9 +5404,17 @@ components:
       additionalProperties: false
       required: [name, qty, unit]
       properties:
-        name: { type: string, minLength: 1, maxLength: 120, pattern: \S }
+        name:
+          type: string
+          minLength: 1
+          maxLength: 120
+          pattern: '[^\s\p{Z}\p{Cc}\p{Cf}]'
         qty: { $ref: '#/components/schemas/Quantity' }
-        unit: { type: string, minLength: 1, maxLength: 30, pattern: \S }
+        unit:
+          type: string
+          minLength: 1
+          maxLength: 30
+          pattern: '[^\s\p{Z}\p{Cc}\p{Cf}]'
 
     CreateMaterialRequestRequest:
       type: object
@@ -5284,7 +5428,11 @@ components:
           minItems: 1
           maxItems: 50
           items: { $ref: '#/components/schemas/MaterialItemInput' }
-        address: { type: string, minLength: 1, maxLength: 300, pattern: \S }
+        address:
+          type: string
+          minLength: 1
+          maxLength: 300
+          pattern: '[^\s\p{Z}\p{Cc}\p{Cf}]'
         lat: { $ref: '#/components/schemas/Latitude' }
         lng: { $ref: '#/components/schemas/Longitude' }
         job_id: { type: string, format: uuid }
@@ -5670,7 +5818,11 @@ components:
       required: [resolution_kobo_to_client, note]
       properties:
         resolution_kobo_to_client: { $ref: '#/components/schemas/NonNegativeKobo' }
-        note: { type: string, minLength: 1, maxLength: 2000, pattern: \S }
+        note:
+          type: string
+          minLength: 1
+          maxLength: 2000
+          pattern: '[^\s\p{Z}\p{Cc}\p{Cf}]'
 
     JobRecord:
       type: object
@@ -5758,8 +5910,16 @@ components:
       additionalProperties: false
       required: [bank_transaction_id, reference, amount_kobo]
       properties:
-        bank_transaction_id: { type: string, minLength: 1, maxLength: 100, pattern: \S }
-        reference: { type: string, minLength: 1, maxLength: 200, pattern: \S }
+        bank_transaction_id:
+          type: string
+          minLength: 1
+          maxLength: 100
+          pattern: '[^\s\p{Z}\p{Cc}\p{Cf}]'
+        reference:
+          type: string
+          minLength: 1
+          maxLength: 200
+          pattern: '[^\s\p{Z}\p{Cc}\p{Cf}]'
         amount_kobo: { $ref: '#/components/schemas/PositiveKobo' }
 
     MatchBankCreditRequest:
@@ -5767,7 +5927,11 @@ components:
       additionalProperties: false
       required: [reference]
       properties:
-        reference: { type: string, minLength: 1, maxLength: 200, pattern: \S }
+        reference:
+          type: string
+          minLength: 1
+          maxLength: 200
+          pattern: '[^\s\p{Z}\p{Cc}\p{Cf}]'
 
     BankPayout:
       type: object
@@ -5780,13 +5944,22 @@ components:
         bank_transaction_id: { type: string }
         failure_reason: { type: string }
         created_at: { type: string, format: date-time }
+        claimed_by:
+          allOf:
+            - { $ref: '#/components/schemas/Admin' }
+          description: Who is sending it. Nobody else gets its full account number.
+        claimed_at: { type: string, format: date-time }
 
     MarkPayoutPaidRequest:
       type: object
       additionalProperties: false
       required: [bank_transaction_id]
       properties:
-        bank_transaction_id: { type: string, minLength: 1, maxLength: 100, pattern: \S }
+        bank_transaction_id:
+          type: string
+          minLength: 1
+          maxLength: 100
+          pattern: '[^\s\p{Z}\p{Cc}\p{Cf}]'
 
     VerificationCasePage:
       type: object
