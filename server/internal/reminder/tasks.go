@@ -19,7 +19,7 @@ import (
 
 // ListTasks returns the background tasks of this package.
 func (s *Service) ListTasks() []task.Definition {
-	return []task.Definition{{Name: "send_confirmation_reminders", Interval: 5 * time.Minute, Run: s.sendDueReminders}}
+	return []task.Definition{{Name: "send_confirmation_reminders", Interval: time.Minute, Run: s.sendDueReminders}}
 }
 
 func (s *Service) sendDueReminders(ctx context.Context) error {
