@@ -1,24 +1,19 @@
 import { useOrder } from '../../api/orders';
-import { IconButton, QueryScreen, Section } from '../../components';
+import { QueryScreen, Section } from '../../components';
+import { ChatButton } from '../chat/ChatButton';
 import { QuoteLinesCard } from '../materials/QuoteLinesCard';
 import { EscrowCard } from '../payments/EscrowCard';
-import { ReviewCard } from '../professionals/ReviewCard';
+import { ReviewSection } from '../professionals/ReviewSection';
 import { OrderDeliveryCard } from './OrderDeliveryCard';
 import { OrderParties } from './OrderParties';
 import { renderPrimaryAction } from './OrderPrimaryAction';
 import { OrderProblemActions } from './OrderProblemActions';
 import { OrderStatusCard } from './OrderStatusCard';
 
-export function OrderDetailScreen({ navigation, route }) {
+export function OrderDetailScreen({ route }) {
   const query = useOrder(route.params.orderId);
   const threadId = query.data?.thread_id;
-  const chatButton = Boolean(threadId) && (
-    <IconButton
-      icon="message-text-outline"
-      label="Chat"
-      onPress={() => navigation.navigate('Chat', { threadId })}
-    />
-  );
+  const chatButton = Boolean(threadId) && <ChatButton threadId={threadId} />;
   return (
     <QueryScreen query={query} headerRight={chatButton} renderFooter={renderPrimaryAction}>
       {order => (
@@ -35,13 +30,7 @@ export function OrderDetailScreen({ navigation, route }) {
             <OrderDeliveryCard order={order} />
             <OrderParties order={order} />
           </Section>
-          {order.reviews.length > 0 && (
-            <Section title="Ratings">
-              {order.reviews.map(review => (
-                <ReviewCard key={review.id} review={review} />
-              ))}
-            </Section>
-          )}
+          <ReviewSection reviews={order.reviews} />
           <OrderProblemActions order={order} />
         </>
       )}

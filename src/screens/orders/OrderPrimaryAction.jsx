@@ -1,16 +1,15 @@
-import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 
 import { useOrderAction } from '../../api/orders';
 import { Button, useConfirmation } from '../../components';
-import { useReleaseConfirmation } from '../payments/useReleaseConfirmation';
+import { RateButton, ReleaseButton } from '../payments/SettlementButtons';
 import { DeliverySheet } from './DeliverySheet';
 
 const BUTTONS_BY_ACTION = {
   dispatch: DispatchButton,
   deliver: DeliverButton,
   confirm: ConfirmReceiptButton,
-  rate: RateButton,
+  rate: RateOrderButton,
 };
 
 /** Renders the viewer's one next step, or null. During a dispute, confirmation stays in view but disabled. */
@@ -55,34 +54,17 @@ function DeliverButton({ order }) {
 }
 
 function ConfirmReceiptButton({ order }) {
-  const confirmRelease = useReleaseConfirmation();
   const confirmOrder = useOrderAction(order.id, 'confirm');
   return (
-    <Button
+    <ReleaseButton
       label="Confirm receipt"
+      escrow={order.escrow}
       isDisabled={!order.allowed_actions.includes('confirm')}
-      onPress={() => confirmRelease({ escrow: order.escrow, onConfirm: confirmOrder.mutateAsync })}
+      onConfirm={confirmOrder.mutateAsync}
     />
   );
 }
 
-function RateButton({ order }) {
-  const navigation = useNavigation();
-  const [label, subject] =
-    order.viewer_side === 'client'
-      ? ['Rate supplier', order.supplier]
-      : ['Rate buyer', order.buyer];
-  return (
-    <Button
-      label={label}
-      icon="star-outline"
-      onPress={() =>
-        navigation.navigate('Rate', {
-          refType: 'order',
-          refId: order.id,
-          subjectName: subject.name,
-        })
-      }
-    />
-  );
+function RateOrderButton({ order }) {
+  return <RateButton escrow={order.escrow} side={order.viewer_side} />;
 }

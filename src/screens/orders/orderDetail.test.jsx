@@ -46,20 +46,27 @@ test('delivery requires a photo', async () => {
   expect(listRequestBodies()).toEqual([]);
 });
 
-test('cancellation names the refund and sends the reason', async () => {
-  const { listRequestBodies } = await renderSupplierOrder({
-    status: 'paid',
-    action: 'cancel',
-    nextStatus: 'cancelled',
+describe('cancellation', () => {
+  const CANCELLATION = { status: 'paid', action: 'cancel', nextStatus: 'cancelled' };
+
+  test('names the refund and who receives it', async () => {
+    await renderSupplierOrder(CANCELLATION);
+
+    await pressButton('Cancel order');
+
+    expect(screen.getByText(/₦50,000.00 goes back to Ada Obi/)).toBeOnTheScreen();
   });
 
-  await pressButton('Cancel order');
-  expect(screen.getByText(/₦50,000.00 goes back to Ada Obi/)).toBeOnTheScreen();
-  await fillField('Reason', 'Our lorry broke down.');
-  await pressButton('Cancel and refund');
+  test('sends the reason', async () => {
+    const { listRequestBodies } = await renderSupplierOrder(CANCELLATION);
+    await pressButton('Cancel order');
+    await fillField('Reason', 'Our lorry broke down.');
 
-  await screen.findByText('Cancelled');
-  expect(listRequestBodies()).toEqual([{ reason: 'Our lorry broke down.' }]);
+    await pressButton('Cancel and refund');
+
+    await screen.findByText('Cancelled');
+    expect(listRequestBodies()).toEqual([{ reason: 'Our lorry broke down.' }]);
+  });
 });
 
 test('confirming receipt opens the rating of the supplier', async () => {
@@ -86,7 +93,7 @@ test('disables confirmation while the order is disputed', async () => {
 });
 
 test.each([
-  ['Chat', { thread_id: 'escrow-1' }, { name: 'Chat', params: { threadId: 'escrow-1' } }],
+  ['Open chat', { thread_id: 'escrow-1' }, { name: 'Chat', params: { threadId: 'escrow-1' } }],
   [
     'Raise dispute',
     { allowed_actions: ['raise_dispute'] },
