@@ -11,7 +11,8 @@ import { IssueSection } from './detail/IssueSection';
 import { findOpenChangeOrder, isAllowed } from './detail/jobFacts';
 import { renderJobFooter } from './detail/JobFooter';
 import { JobHeader } from './detail/JobHeader';
-import { ExitActions, WorkActions } from './detail/JobMenus';
+import { CancelJobButton } from './detail/CancelJobButton';
+import { WorkActions } from './detail/WorkActions';
 import { PriceSection } from './detail/PriceSection';
 import { QuestionSection } from './detail/QuestionSection';
 import { StatusNotice } from './detail/StatusNotice';
@@ -33,12 +34,11 @@ export function JobDetailScreen({ route, navigation }) {
         <>
           <JobHeader job={job} />
           <QueuedDraftsNotice jobId={job.id} />
+          <StatusNotice job={job} />
           {job.escrow && (
             <EscrowCard escrow={job.escrow} canViewReceipt={isAllowed(job, 'view_receipt')} />
           )}
-          <StatusNotice job={job} />
           {job.accepted_quote_id ? <FundedSections job={job} /> : <UnfundedSections job={job} />}
-          <ExitActions job={job} />
         </>
       )}
     </QueryScreen>
@@ -48,6 +48,8 @@ export function JobDetailScreen({ route, navigation }) {
 function UnfundedSections({ job }) {
   // A question that waits for the viewer comes before the issue that they wrote themselves.
   const hasOpenQuestion = isAllowed(job, 'answer_question');
+  // An approver rejects a tenant's issue instead, which gives the tenant a reason.
+  const canCancel = isAllowed(job, 'cancel') && !isAllowed(job, 'reject');
   return (
     <>
       {hasOpenQuestion && <QuestionSection job={job} />}
@@ -56,12 +58,15 @@ function UnfundedSections({ job }) {
       {!hasOpenQuestion && <QuestionSection job={job} />}
       <ContactSection job={job} />
       <TimelineSection job={job} />
+      {canCancel && <CancelJobButton jobId={job.id} />}
     </>
   );
 }
 
 function FundedSections({ job }) {
   const changeOrder = findOpenChangeOrder(job);
+  // Progress photos are what the client checks before confirming.
+  const isTimelineFirst = job.status === 'awaiting_confirmation';
   return (
     <>
       {changeOrder && (
@@ -70,6 +75,7 @@ function FundedSections({ job }) {
         </Section>
       )}
       <VisitSection job={job} />
+      {isTimelineFirst && <TimelineSection job={job} />}
       <ContactSection job={job} />
       <WorkActions job={job} />
       {job.supplier_order && (
@@ -84,7 +90,7 @@ function FundedSections({ job }) {
           ))}
         </Section>
       )}
-      <TimelineSection job={job} />
+      {!isTimelineFirst && <TimelineSection job={job} />}
       <PriceSection job={job} />
       <IssueSection job={job} />
       <QuestionSection job={job} />

@@ -30,7 +30,7 @@ export function SupplierQuoteField({ jobId }) {
             icon="storefront-outline"
             tone="escrow"
             title="Attach a supplier quote"
-            subtitle="Optional. It adds the materials for you."
+            subtitle="Optional. It fills in the materials."
             onPress={() => setIsSheetOpen(true)}
           />
         </RowGroup>

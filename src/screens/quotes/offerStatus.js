@@ -27,6 +27,14 @@ const APPROVAL_STATES = {
   },
 };
 
+// Someone who can approve needs telling only when nobody else can.
+const OWN_APPROVAL_STATES = {
+  awaiting_owner: {
+    ...APPROVAL_STATES.awaiting_owner,
+    message: 'This takes the job above your spending limit, so only you can approve it.',
+  },
+};
+
 export function isSent(offer) {
   return offer.status === 'sent';
 }
@@ -38,10 +46,9 @@ export function describeOfferStatus(offer) {
 
 /** Returns `{ label, tone, message }` when an offer's approval concerns the viewer of `job`. */
 export function describeApproval(offer, job) {
-  const isOwnDecision =
-    offer.approval_state === 'awaiting_approver' && offer.allowed_actions.includes('approve');
-  if (job.viewer_side !== 'client' || !isSent(offer) || isOwnDecision) {
+  if (job.viewer_side !== 'client' || !isSent(offer)) {
     return undefined;
   }
-  return APPROVAL_STATES[offer.approval_state];
+  const states = offer.allowed_actions.includes('approve') ? OWN_APPROVAL_STATES : APPROVAL_STATES;
+  return states[offer.approval_state];
 }

@@ -28,6 +28,7 @@ async function fillLine(lineNumber, description, quantity, unitPrice) {
 }
 
 async function sendQuote(buttonLabel = 'Send quote') {
+  await fillField('Days to finish', '2');
   await pressButton(buttonLabel);
   await screen.findByText('Your quote was sent.');
 }
@@ -71,6 +72,7 @@ test('retries a failed quote under the same id', async () => {
     responses: { [CREATE_QUOTE]: () => buildErrorResponse(503, {}) },
   });
   await fillLine(1, 'Replace the trap', '2', '5,000');
+  await fillField('Days to finish', '2');
   await pressButton('Send quote');
   await screen.findByRole('button', { name: 'Try again' });
 

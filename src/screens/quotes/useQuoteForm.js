@@ -28,7 +28,7 @@ function buildDefaultValues({ quotes: [previousQuote] }) {
   const previousItems = previousQuote?.items.filter(item => !item.from_supplier);
   return {
     items: previousItems?.map(toLineValues) ?? [createEmptyLine('labour')],
-    days: String(previousQuote?.days ?? 1),
+    days: String(previousQuote?.days ?? ''),
     valid_until: addToDate(getToday(), DEFAULT_VALIDITY),
     supplierQuote: null,
     pay_supplier: false,

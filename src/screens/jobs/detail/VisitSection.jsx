@@ -99,8 +99,8 @@ function ScheduledVisit({ visit, job }) {
       <ListRow
         icon={isAgreed ? 'calendar-check-outline' : 'calendar-clock-outline'}
         tone={isAgreed ? 'success' : 'warning'}
-        title={formatTimeWindow(visit.starts_at, visit.ends_at)}
-        subtitle={isAgreed ? 'Agreed' : `Waiting for the ${otherSide} to accept`}
+        title={isAgreed ? 'Agreed' : `Waiting for the ${otherSide}`}
+        subtitle={formatTimeWindow(visit.starts_at, visit.ends_at)}
         trailing={
           isFuture(visit.starts_at) && (
             <IconButton

@@ -8,7 +8,7 @@ function describePendingIssue(job) {
     return {
       tone: 'warning',
       title: 'Your approval is needed',
-      message: 'Artisans cannot see this issue until you approve it.',
+      message: 'Artisans see it only after you approve.',
     };
   }
   return {

@@ -1,7 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 
-import { useCancelJob } from '../../../api/jobs';
-import { Button, ListRow, RowGroup, useConfirmation } from '../../../components';
+import { ListRow, RowGroup } from '../../../components';
 import { formatNaira } from '../../../utils/money';
 import { joinParts } from '../../../utils/text';
 import { ADVANCE_STATUSES } from '../advanceStatuses';
@@ -41,7 +40,7 @@ function listWorkLinks(job) {
       icon: 'playlist-plus',
       tone: 'primary',
       title: 'Propose extra work',
-      subtitle: 'Add to the price with a change order',
+      subtitle: 'Add it as a change order',
       routeName: 'ChangeOrderEditor',
     },
     isAllowed(job, 'post_progress') && {
@@ -50,6 +49,14 @@ function listWorkLinks(job) {
       title: 'Get materials',
       subtitle: 'Ask suppliers to deliver here',
       routeName: 'MaterialRequestForm',
+    },
+    isAllowed(job, 'raise_dispute') && {
+      icon: 'scale-balance',
+      tone: 'danger',
+      title: 'Raise dispute',
+      subtitle: 'Ask Ulofix to step in',
+      routeName: 'RaiseDispute',
+      params: { escrowId: job.escrow.id },
     },
   ].filter(Boolean);
 }
@@ -63,50 +70,15 @@ export function WorkActions({ job }) {
   }
   return (
     <RowGroup>
-      {links.map(({ routeName, ...rowProps }) => (
+      {links.map(({ routeName, params = { jobId: job.id }, ...rowProps }) => (
         <ListRow
           key={routeName}
           aria-label={rowProps.title}
           accessibilityHint={rowProps.subtitle}
-          onPress={() => navigation.navigate(routeName, { jobId: job.id })}
+          onPress={() => navigation.navigate(routeName, params)}
           {...rowProps}
         />
       ))}
     </RowGroup>
   );
-}
-
-/** The way out of a job: cancelling before it is paid for, or a dispute after. */
-export function ExitActions({ job }) {
-  const navigation = useNavigation();
-  const confirm = useConfirmation();
-  const cancelJob = useCancelJob(job.id);
-
-  function confirmCancellation() {
-    confirm({
-      title: 'Cancel this job?',
-      message: 'It costs nothing. Artisans will no longer see it, and any quotes are closed.',
-      confirmLabel: 'Yes, cancel job',
-      cancelLabel: 'Keep job',
-      isDestructive: true,
-      onConfirm: cancelJob.mutateAsync,
-    });
-  }
-
-  if (isAllowed(job, 'raise_dispute')) {
-    const openDispute = () => navigation.navigate('RaiseDispute', { escrowId: job.escrow.id });
-    return (
-      <Button
-        label="Raise dispute"
-        icon="scale-balance"
-        variant="dangerText"
-        onPress={openDispute}
-      />
-    );
-  }
-  // An approver rejects instead, which gives the tenant a reason.
-  if (isAllowed(job, 'cancel') && !isAllowed(job, 'reject')) {
-    return <Button label="Cancel job" variant="dangerText" onPress={confirmCancellation} />;
-  }
-  return null;
 }
