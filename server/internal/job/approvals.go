@@ -12,13 +12,12 @@ import (
 	"ulofix/server/internal/user"
 )
 
-// sentOffersSQL selects the sent quotes and change order of the enclosing query's row of jobs,
-// given its row of properties. approval_state is View.getApprovalState, for lists.
+// sentOffersSQL selects the sent quotes and change order of the enclosing query's row of jobs.
+// approval_state is View.getApprovalState, for lists.
 const sentOffersSQL = `
-	SELECT offers.*, CASE
-		WHEN properties.owner_user_id IS NULL THEN 'not_required'
-		WHEN paid_kobo + total_kobo > properties.spending_limit_kobo
-			AND approved_by IS DISTINCT FROM properties.owner_user_id THEN 'awaiting_owner'
+	SELECT offers.*, owner_user_id, CASE
+		WHEN owner_user_id IS NULL THEN 'not_required'
+		WHEN paid_kobo + total_kobo > spending_limit_kobo AND approved_by IS DISTINCT FROM owner_user_id THEN 'awaiting_owner'
 		WHEN approved_by IS NULL THEN 'awaiting_approver'
 		ELSE 'approved' END AS approval_state
 	FROM (
@@ -29,31 +28,34 @@ const sentOffersSQL = `
 		SELECT id, 'change_order', artisan_id, total_kobo, approved_by, created_at,
 			(SELECT payer_id FROM escrows WHERE id = jobs.escrow_id), ` + jobTotalSQL + `
 		FROM change_orders WHERE job_id = jobs.id AND status = 'sent' AND jobs.escrow_id IS NOT NULL
-	) AS offers`
+	) AS offers
+	LEFT JOIN properties ON properties.id = jobs.property_id`
 
-// selectApprovalsSQL selects what somebody else cannot go ahead with until @user_id approves it.
-// That leaves out an offer whose payer can approve it, and the rivals of an approved quote.
+// approverOffersSQL adds is_in_inbox: whether the offer's payer is waiting for the approver @user_id.
+// That is false when the payer can approve it, and for the competitors of an approved quote.
+const approverOffersSQL = `
+	SELECT *, NOT bool_or(approval_state = 'approved') OVER () AND payer_id <> @user_id AND artisan_id <> @user_id
+		AND CASE approval_state
+			WHEN 'awaiting_owner' THEN owner_user_id = @user_id
+			WHEN 'awaiting_approver' THEN (
+				SELECT is_approver FROM property_access WHERE property_id = jobs.property_id AND user_id = payer_id
+			) IS NOT TRUE
+			ELSE false END AS is_in_inbox
+	FROM (` + sentOffersSQL + `) AS sent`
+
 const selectApprovalsSQL = `
 	SELECT pending.id, pending.kind, pending.amount_kobo, pending.created_at,
 		jobs.id AS job_id, jobs.title AS job_title, jobs.category, jobs.address,
 		(SELECT label FROM units WHERE id = jobs.unit_id) AS unit_label,
 		pending.from_id, (SELECT name FROM users WHERE id = pending.from_id) AS from_name
-	FROM property_access AS access
-	JOIN properties ON properties.id = access.property_id
-	JOIN jobs ON jobs.property_id = access.property_id AND ` + isActiveSQL + `
+	FROM jobs
 	CROSS JOIN LATERAL (
 		SELECT jobs.id, 'issue' AS kind, jobs.requester_id AS from_id, NULL AS amount_kobo, jobs.created_at
 		WHERE jobs.status = 'awaiting_owner_approval'
 		UNION ALL
-		SELECT id, kind, artisan_id, total_kobo, created_at
-		FROM (SELECT *, bool_or(approval_state = 'approved') OVER () AS is_decided FROM (` + sentOffersSQL + `) AS sent) AS offers
-		WHERE NOT is_decided AND access.user_id NOT IN (payer_id, artisan_id) AND CASE approval_state
-			WHEN 'awaiting_owner' THEN access.role = 'owner'
-			WHEN 'awaiting_approver' THEN (
-				SELECT is_approver FROM property_access WHERE property_id = jobs.property_id AND user_id = payer_id
-			) IS NOT TRUE END
+		SELECT id, kind, artisan_id, total_kobo, created_at FROM (` + approverOffersSQL + `) AS offers WHERE is_in_inbox
 	) AS pending
-	WHERE access.user_id = @user_id AND access.is_approver`
+	WHERE ` + isApproverSQL + ` AND ` + isActiveSQL
 
 type approvalRow struct {
 	api.Approval

@@ -19,14 +19,6 @@ const (
 )
 
 const (
-	activeClientJobIDsSQL = `
-		SELECT id FROM jobs WHERE occupant_id = @user_id AND ` + isActiveSQL + `
-		UNION
-		SELECT jobs.id FROM property_access JOIN jobs USING (property_id)
-		WHERE user_id = @user_id AND artisan_id IS DISTINCT FROM user_id AND ` + isActiveSQL
-
-	activeArtisanJobIDsSQL = "SELECT id FROM jobs WHERE artisan_id = @user_id AND " + isHeldSQL
-
 	// sharedTasksSQL selects the tasks that either side has on own_jobs.
 	sharedTasksSQL = `
 		SELECT 1 AS priority, 'respond_to_dispute' AS kind, title, disputes.id AS link_id,
@@ -40,7 +32,7 @@ const (
 		WHERE visits.status = 'proposed' AND proposer_side <> @side AND ends_at > @now`
 
 	artisanTasksSQL = `
-		WITH own_jobs AS (SELECT * FROM jobs WHERE artisan_id = @user_id AND ` + isHeldSQL + `)` + sharedTasksSQL + `
+		WITH own_jobs AS (SELECT * FROM jobs WHERE ` + isActiveArtisanJobSQL + `)` + sharedTasksSQL + `
 		UNION ALL
 		SELECT 5, 'start_work', own_jobs.title, own_jobs.id, NULL, amount_kobo, NULL
 		FROM own_jobs JOIN escrows ON escrows.id = own_jobs.escrow_id
@@ -49,12 +41,9 @@ const (
 	// clientTasksSQL mirrors canContestWork, canHire, checkApprovalAuthority and canConfirm of View.
 	// What awaits the user's approval is left to the approvals inbox.
 	clientTasksSQL = `
-		WITH access AS (SELECT * FROM property_access WHERE user_id = @user_id),
-		own_jobs AS (
-			SELECT jobs.*, access.role, access.is_approver IS TRUE AS is_approver
-			FROM jobs LEFT JOIN access USING (property_id)
-			WHERE jobs.id IN (` + activeClientJobIDsSQL + `)
-				AND (access.is_approver OR requester_id = @user_id OR occupant_id = @user_id)
+		WITH own_jobs AS (
+			SELECT * FROM (SELECT *, ` + isApproverSQL + ` AS is_approver FROM jobs WHERE ` + isActiveClientJobSQL + `) AS visible
+			WHERE is_approver OR requester_id = @user_id OR occupant_id = @user_id
 		)` + sharedTasksSQL + `
 		UNION ALL
 		SELECT 2, 'finish_payment', title, checkouts.escrow_id, NULL, amount_kobo, NULL
@@ -69,12 +58,11 @@ const (
 		SELECT 5, CASE offers.kind WHEN 'quote' THEN 'compare_quotes' ELSE 'review_change_order' END,
 			title, jobs.id, count(*), CASE count(*) WHEN 1 THEN min(total_kobo) END, NULL
 		FROM own_jobs AS jobs
-		LEFT JOIN properties ON properties.id = jobs.property_id
-		CROSS JOIN LATERAL (` + sentOffersSQL + `) AS offers
-		WHERE (payer_id = @user_id OR (offers.kind = 'quote' AND is_approver))
-			AND CASE approval_state WHEN 'awaiting_owner' THEN role = 'owner' WHEN 'awaiting_approver' THEN is_approver ELSE true END
+		CROSS JOIN LATERAL (` + approverOffersSQL + `) AS offers
+		WHERE (payer_id = @user_id OR (offers.kind = 'quote' AND is_approver)) AND NOT is_in_inbox
+			AND CASE approval_state WHEN 'awaiting_owner' THEN owner_user_id = @user_id
+				WHEN 'awaiting_approver' THEN is_approver ELSE true END
 			AND NOT EXISTS (SELECT FROM checkouts WHERE parent_id = jobs.id AND ` + isPayableCheckoutSQL + `)
-			AND jobs.id NOT IN (SELECT job_id FROM (` + selectApprovalsSQL + `) AS approvals)
 		GROUP BY jobs.id, title, offers.kind
 		UNION ALL
 		SELECT 6, 'answer_question', title, jobs.id, count(*), NULL, NULL
@@ -85,13 +73,8 @@ const (
 		SELECT 7, 'rate_work', jobs.title, jobs.id, NULL, NULL, NULL
 		FROM escrows JOIN jobs ON jobs.id = escrows.job_id AND jobs.escrow_id = escrows.id
 		WHERE payer_id = @user_id AND settled_at > @rate_after AND jobs.status = 'completed'
-			AND (occupant_id = @user_id OR property_id IN (SELECT property_id FROM access))`
+			AND (occupant_id = @user_id OR ` + hasPropertyAccessSQL + `)`
 )
-
-var activeJobIDsSQLBySide = map[api.Side]string{
-	api.SideClient:       activeClientJobIDsSQL,
-	api.SideProfessional: activeArtisanJobIDsSQL,
-}
 
 // homeTaskResources holds the kinds that do not link to their job.
 var homeTaskResources = map[api.HomeTaskKind]deeplink.Resource{

@@ -6,7 +6,6 @@ import (
 	"time"
 
 	"github.com/google/uuid"
-	"github.com/samber/lo"
 	"gorm.io/gorm"
 
 	"ulofix/server/api"
@@ -133,25 +132,6 @@ func (j *Job) cancelRemainingVisits(tx *database.Session) error {
 func selectCancellableVisits(session *database.Session) *gorm.DB {
 	return session.Model(&Visit{}).Where("(status = 'proposed' OR (status = 'accepted' AND starts_at > ?))", session.Now)
 }
-
-// sendVisitReminders reminds both sides, once, of each visit of jobID that starts within a day.
-func sendVisitReminders(tx *database.Session, jobID uuid.UUID) error {
-	locked, err := LockJob(tx, jobID)
-	if err != nil {
-		return err
-	}
-	var visits []*Visit
-	err = tx.Raw("UPDATE visits SET reminder_due_at = NULL WHERE job_id = ? AND "+isReminderDueSQL+" RETURNING *", jobID, tx.Now).
-		Scan(&visits).Error
-	if err != nil {
-		return err
-	}
-	return locked.publishChange(tx, uuid.Nil, lo.FilterMap(visits, func(visit *Visit, _ int) (notice, bool) {
-		return locked.buildVisitNotice("Visit reminder", visit), visit.EndsAt.After(tx.Now)
-	})...)
-}
-
-const isReminderDueSQL = "status = 'accepted' AND reminder_due_at <= ?"
 
 func (j *Job) buildVisitNotice(title string, visit *Visit) notice {
 	startsAt, endsAt := visit.StartsAt.In(calendar.Lagos), visit.EndsAt.In(calendar.Lagos)

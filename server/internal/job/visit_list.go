@@ -21,8 +21,8 @@ type visitRow struct {
 
 // ListUpcomingVisits returns the next limit agreed visits of the jobs that userID is on side of.
 func ListUpcomingVisits(session *database.Session, userID uuid.UUID, side api.Side, limit int) ([]api.Visit, error) {
-	ownJobIDs := session.Raw(activeJobIDsSQLBySide[side], map[string]any{"user_id": userID})
-	query := session.Where("visits.job_id IN (?)", ownJobIDs).
+	isOwnJobSQL := lo.Ternary(side == api.SideProfessional, isActiveArtisanJobSQL, isActiveClientJobSQL)
+	query := session.Where(isOwnJobSQL, map[string]any{"user_id": userID}).
 		Where("visits.status = 'accepted' AND visits.ends_at > ?", session.Now).
 		Limit(limit)
 	return findVisits(query, side, session.Now)
