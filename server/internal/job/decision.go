@@ -53,10 +53,15 @@ func (s *Service) CancelJob(ctx context.Context, userID, jobID uuid.UUID) error 
 	})
 }
 
-// CancelUnfundedJobs cancels every job of requesterID that is not funded.
+// CancelUnfundedJobs cancels every job of requesterID that is not funded,
+// except on properties to which they have lost access.
 func CancelUnfundedJobs(tx *database.Session, requesterID uuid.UUID) error {
 	var jobIDs []uuid.UUID
-	err := tx.Model(&Job{}).Where("requester_id = ? AND status IN ?", requesterID, unfundedStatuses).Order("id").Pluck("id", &jobIDs).Error
+	err := tx.Model(&Job{}).
+		Where("requester_id = ? AND status IN ?", requesterID, unfundedStatuses).
+		Where("(occupant_id = @user_id OR "+hasPropertyAccessSQL+")", map[string]any{"user_id": requesterID}).
+		Order("id").
+		Pluck("id", &jobIDs).Error
 	if err != nil {
 		return fmt.Errorf("list unfunded jobs of user %s: %w", requesterID, err)
 	}

@@ -93,7 +93,7 @@ func notifyMatchedArtisans(tx *database.Session, jobID uuid.UUID) error {
 	if err != nil {
 		return err
 	}
-	return opened.publishChange(tx, opened.RequesterID, buildInvitationNotice(invitedIDs...), notice{
+	return opened.publishChange(tx, uuid.Nil, buildInvitationNotice(invitedIDs...), notice{
 		selectRecipients: func(members audience) []uuid.UUID {
 			return lo.Without(nearestIDs, slices.Concat(invitedIDs, members.viewerIDs)...)
 		},

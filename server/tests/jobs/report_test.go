@@ -10,6 +10,7 @@ import (
 	"github.com/stretchr/testify/require"
 
 	"ulofix/server/api"
+	"ulofix/server/dev/devserver"
 	"ulofix/server/tests/testserver"
 )
 
@@ -141,4 +142,18 @@ func TestFundedJobCannotBeCancelled(t *testing.T) {
 	funded := server.CreateFundedJob(t, testserver.JobOptions{})
 
 	requireFailure(t, funded.Client.PostJobAction(t, funded.ID, "cancel", nil), http.StatusConflict, "job_not_cancellable")
+}
+
+func TestDeletionRequestCancelsOnlyJobsThatTheRequesterStillSees(t *testing.T) {
+	t.Parallel()
+	server := testserver.New(t)
+	managed := createManagedTenancy(t, server)
+	own := managed.Manager.ReportJob(t, testserver.JobOptions{})
+	onProperty := managed.Manager.ReportJob(t, testserver.JobOptions{PropertyID: &managed.Property.ID})
+	managed.removeManager(t)
+
+	managed.Manager.Post(t, "/me/deletion-request", api.PasswordRequest{Password: devserver.Password}).RequireSuccess(t)
+
+	require.Equal(t, api.JobStatusCancelled, managed.Manager.GetJob(t, own.ID).Status)
+	require.Equal(t, api.JobStatusOpen, managed.Landlord.GetJob(t, onProperty.ID).Status)
 }
