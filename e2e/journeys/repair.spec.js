@@ -16,12 +16,12 @@ test("a new job ends with ₦13,000.00 in the artisan's wallet and the rating sc
   openApp,
 }) => {
   const clientPage = await openApp(await api.createUser());
-  const artisanPage = await openApp(await api.createArtisan());
-
   await pressButtons(clientPage, 'Report issue');
   await fillReportForm(clientPage, { title: TITLE });
   await pressButtons(clientPage, 'Send report');
+  await expect(getText(clientPage, 'Waiting for quotes')).toBeVisible();
 
+  const artisanPage = await openApp(await api.createArtisan());
   await getText(artisanPage, TITLE).click();
   await pressButtons(artisanPage, 'Write a quote');
   await fillQuoteForm(artisanPage);

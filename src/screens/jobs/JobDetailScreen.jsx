@@ -74,15 +74,15 @@ function FundedSections({ job }) {
           <ChangeOrderCard key={changeOrder.id} changeOrder={changeOrder} job={job} />
         </Section>
       )}
-      <VisitSection job={job} />
-      {isTimelineFirst && <TimelineSection job={job} />}
-      <ContactSection job={job} />
-      <WorkActions job={job} />
       {job.supplier_order && (
         <Section title="Materials order">
           <OrderCard order={job.supplier_order} />
         </Section>
       )}
+      <VisitSection job={job} />
+      {isTimelineFirst && <TimelineSection job={job} />}
+      <ContactSection job={job} />
+      <WorkActions job={job} />
       {job.reviews.length > 0 && (
         <Section title="Ratings">
           {job.reviews.map(review => (

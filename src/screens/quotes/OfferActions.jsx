@@ -6,6 +6,9 @@ import { usePaymentConfirmation } from '../payments/usePaymentConfirmation';
 
 const ACCEPT_LABELS = { quote: 'Accept and pay', change_order: 'Pay for extra work' };
 
+const SPLIT_PAYMENT_MESSAGE =
+  'Ulofix holds the money. The supplier is paid when the delivery is confirmed, and the artisan when the work is.';
+
 export function canAccept(offer) {
   return offer.allowed_actions.includes('accept');
 }
@@ -22,6 +25,7 @@ export function AcceptButton({ kind, offer, job, ...buttonProps }) {
     sourceId: offer.id,
     amountKobo: offer.total_kobo,
     recipientName: formatPayeeNames(offer, job),
+    ...(offer.pay_supplier && { message: SPLIT_PAYMENT_MESSAGE }),
   };
   return (
     <Button label={ACCEPT_LABELS[kind]} onPress={() => confirmPayment(payment)} {...buttonProps} />

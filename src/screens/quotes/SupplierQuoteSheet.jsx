@@ -1,7 +1,15 @@
 import { useNavigation } from '@react-navigation/native';
 
 import { useAttachableSupplierQuotes } from '../../api/materialRequests';
-import { Amount, AppText, BottomSheet, Button, ListRow, QueryContent } from '../../components';
+import {
+  Amount,
+  AppText,
+  BottomSheet,
+  Button,
+  ListRow,
+  QueryContent,
+  ShowMoreButton,
+} from '../../components';
 import { formatQuantity } from '../../utils/quantity';
 
 /** Lists the supplier quotes that answer the artisan's material requests for `jobId`. */
@@ -36,14 +44,7 @@ export function SupplierQuoteSheet({ jobId, onSelect, onClose }) {
           )
         }
       </QueryContent>
-      {query.hasNextPage && (
-        <Button
-          label="Show more"
-          variant="text"
-          isPending={query.isFetchingNextPage}
-          onPress={query.fetchNextPage}
-        />
-      )}
+      <ShowMoreButton query={query} />
     </BottomSheet>
   );
 }
