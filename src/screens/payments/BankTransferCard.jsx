@@ -46,7 +46,7 @@ export function BankTransferCard({ checkout }) {
       <Notice
         tone="escrow"
         icon="clock-outline"
-        message="Already sent this amount? Do not send it again. We will notify you when it arrives."
+        message="Already sent this amount with this reference? Do not send it again."
       />
       <Button
         label="Share these details"
