@@ -127,7 +127,7 @@ module.exports = [
     },
   },
   {
-    files: ['{admin,dev}/**/*.{js,jsx}'],
+    files: ['{admin,dev}/**/*.{js,jsx}', 'e2e/screenshots/browser/*.js'],
     languageOptions: { globals: { ...globals.es2021, ...globals.browser } },
     rules: {
       'no-alert': 'off',

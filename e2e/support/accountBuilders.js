@@ -30,15 +30,19 @@ export function createAccountBuilders(apiUrl) {
     return { token, ...createHttpClient(apiUrl, token) };
   }
 
-  async function createUser({ roles = ['client'], name = 'Ada Obi', email = createEmail() } = {}) {
+  /** Creates an account that has not been through profile setup. */
+  async function signUp({ roles = ['client'], email = createEmail() } = {}) {
     const signup = await anonymous.post('/auth/signup', { email, password: PASSWORD, roles });
-    const { token } = await anonymous.post('/auth/verify', {
+    const { token, user } = await anonymous.post('/auth/verify', {
       ...signup,
       code: await readEmailCode(email),
     });
-    const client = createHttpClient(apiUrl, token);
-    const user = await client.patch('/me', { name, phone: '0803 123 4567' });
-    return { ...user, token, ...client };
+    return { ...user, token, ...createHttpClient(apiUrl, token) };
+  }
+
+  async function createUser({ name = 'Ada Obi', ...options } = {}) {
+    const account = await signUp(options);
+    return { ...account, ...(await account.patch('/me', { name, phone: '0803 123 4567' })) };
   }
 
   async function createProfessional(kind, { name, roles = [kind], isVerified = true, ...profile }) {
@@ -61,6 +65,7 @@ export function createAccountBuilders(apiUrl) {
     readEmailCode,
     signIn,
     signInAdmin,
+    signUp,
     createUser,
     createArtisan: options =>
       createProfessional('artisan', { name: 'Tunde Bakare', trades: ['plumbing'], ...options }),

@@ -12,7 +12,7 @@ async function provideUrl(server, provide) {
 }
 
 /** Returns what the preview's stand-ins hold in `localStorage` once `account` has signed in. */
-async function buildLocalStorage(apiUrl, account) {
+export async function buildLocalStorage(apiUrl, account) {
   const values = {
     'preview.apiUrl': apiUrl,
     ...(account && {

@@ -1,0 +1,59 @@
+// Playwright runs these functions in the page, so each refers to nothing outside itself.
+
+/** Holds every `fetch` until `answerRequests`, which therefore completes exactly one round trip. */
+export function holdRequests() {
+  const sendRequest = window.fetch;
+  const heldRequests = [];
+
+  window.fetch = request => new Promise(resolve => heldRequests.push({ request, resolve }));
+
+  async function answerRequest({ request, resolve }) {
+    // The app's timeout may have aborted the request while it was held.
+    const response = await sendRequest(request, { signal: null });
+    const body = response.status === 204 ? undefined : await response.json();
+    const answer = await window.rewriteResponse({ status: response.status, body });
+    resolve(new Response(JSON.stringify(answer.body), { status: answer.status }));
+  }
+
+  window.answerRequests = async () => {
+    const answers = await Promise.all(heldRequests.splice(0).map(answerRequest));
+    return answers.length;
+  };
+}
+
+/** Resolves once the page shows text, its fonts and images are loaded and its markup is stable. */
+export async function waitForStableMarkup() {
+  const REQUIRED_STABLE_FRAME_COUNT = 3;
+  let previousMarkup;
+  let stableFrameCount = 0;
+  while (stableFrameCount < REQUIRED_STABLE_FRAME_COUNT) {
+    await new Promise(resolve => requestIdleCallback(() => requestAnimationFrame(resolve)));
+    const eagerImages = [...document.images].filter(image => image.loading !== 'lazy');
+    await Promise.allSettled([document.fonts.ready, ...eagerImages.map(image => image.decode())]);
+    const markup = document.body.innerHTML;
+    const isStable = markup === previousMarkup && document.body.innerText !== '';
+    stableFrameCount = isStable ? stableFrameCount + 1 : 0;
+    previousMarkup = markup;
+  }
+}
+
+export function replaceLocalStorage(entries) {
+  localStorage.clear();
+  entries.forEach(({ name, value }) => localStorage.setItem(name, value));
+}
+
+export function isCacheSavedSince(timestamp) {
+  const cacheKey = Object.keys(localStorage).find(key => key.endsWith(':queries'));
+  return JSON.parse(localStorage.getItem(cacheKey))?.timestamp >= timestamp;
+}
+
+/** Returns how many pixels of the top screen or dialog are scrolled out of sight. */
+export function measureHiddenHeight() {
+  const root = document.querySelector('[role=dialog], dialog[open]') ?? document;
+  const scrollers = [...root.querySelectorAll('*')].filter(
+    element =>
+      !element.closest('[aria-hidden=true], textarea') &&
+      (element === document.scrollingElement || getComputedStyle(element).overflowY === 'auto'),
+  );
+  return Math.max(0, ...scrollers.map(element => element.scrollHeight - element.clientHeight));
+}

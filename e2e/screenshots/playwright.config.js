@@ -1,0 +1,14 @@
+const { defineConfig } = require('@playwright/test');
+
+const baseConfig = require('../../playwright.config');
+
+module.exports = defineConfig({
+  ...baseConfig,
+  testDir: '.',
+  testMatch: '*.capture.js',
+  outputDir: '../../test-results/screenshots',
+  globalSetup: '../support/globalSetup.js',
+  reporter: [['list'], ['./roundTripReporter.js']],
+  fullyParallel: true,
+  timeout: 240_000,
+});
