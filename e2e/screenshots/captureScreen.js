@@ -7,7 +7,7 @@ import { failResponse, lengthenResponse } from './rewrites';
 /**
  * @typedef {object} ScreenEntry A row of a table in `tables/`.
  * @property {string} name The route's name, then optionally `-` and what the row shows.
- * @property {string} [user] The account's name in `records.js`. Without it, the app is signed out.
+ * @property {string} [user] A reference to an account. Without it, the app is signed out.
  * @property {string} url It may refer to records, as in `/jobs/{quotedJob.id}`.
  * @property {string} [newUser] The account that sees this screen empty.
  * @property {(string | RegExp | Function)[]} [steps] Controls to press, or functions of the page.
@@ -15,46 +15,44 @@ import { failResponse, lengthenResponse } from './rewrites';
  * @property {Function} [emptyRewrite] Empties the screen, where no new account can.
  */
 
-/** Saves and checks each selected state of `entry`. An entry with steps is only filled and long. */
+// `capture` may return `{ defects, uncached, cached }`. The last two are round trip counts.
+const STATE_CAPTURES = {
+  filled: { isApplicable: () => true, capture: captureFilledState },
+  loading: { isApplicable: isLoadedByUrl, capture: captureLoadingState },
+  failed: { isApplicable: isLoadedByUrl, capture: captureFailedState },
+  offline: { isApplicable: isCacheable, capture: captureOfflineState },
+  long: { isApplicable: screen => screen.account, capture: captureLongState },
+  empty: {
+    isApplicable: screen => screen.newUser ?? screen.emptyRewrite,
+    capture: captureEmptyState,
+  },
+};
+
+/** Saves each selected state that `entry` has, and attaches the findings for the reporter. */
 export async function captureScreen(device, records, entry) {
   const url = await records.buildUrl(entry.url);
   const account = entry.user && (await records.getValue(entry.user));
-  const screen = { ...entry, url, account };
-  const isDirectlyLoaded = Boolean(account) && !entry.steps;
+  const screen = { ...entry, url, account, device, records };
+  const findings = { defects: [] };
 
-  if (isSelected('filled') || (isDirectlyLoaded && isSelected('offline'))) {
-    const roundTrips = await captureFilledState(device, screen);
-    if (isDirectlyLoaded && device.hasOfflineCache) {
-      reportRoundTrips('uncached', roundTrips, 1);
-      await captureOfflineState(device, screen);
-    }
+  for (const state of STATES.filter(name => STATE_CAPTURES[name].isApplicable(screen))) {
+    const { defects = [], ...roundTrips } = (await STATE_CAPTURES[state].capture(screen)) ?? {};
+    findings.defects.push(...new Set(defects.map(defect => `${state}: ${defect}`)));
+    Object.assign(findings, roundTrips);
   }
-  if (isDirectlyLoaded && (isSelected('loading') || isSelected('failed'))) {
-    await captureLoadingAndFailedStates(device, screen);
-  }
-  if (account && isSelected('long')) {
-    await captureLongState(device, screen);
-  }
-  if ((entry.newUser || entry.emptyRewrite) && isSelected('empty')) {
-    const emptyAccount = await records.getValue(entry.newUser ?? entry.user);
-    await showScreen(device, { ...screen, account: emptyAccount, rewrite: entry.emptyRewrite });
-    await saveState(device, screen, 'empty');
-  }
+  await test.info().attach('findings', { body: JSON.stringify(findings) });
 }
 
-function isSelected(state) {
-  return STATES.includes(state);
+function isLoadedByUrl({ account, steps }) {
+  return Boolean(account) && !steps;
 }
 
-async function saveState(device, { name }, state) {
-  if (isSelected(state)) {
-    const includesFullHeight = ['filled', 'long', 'empty'].includes(state);
-    await device.saveScreenshots(`${name}.${state}`, { includesFullHeight });
-  }
+function isCacheable(screen) {
+  return isLoadedByUrl(screen) && screen.device.hasOfflineCache;
 }
 
 /** Returns the round trips before the first step. */
-async function showScreen(device, { url, account, rewrite, steps = [] }) {
+async function showScreen({ device, url, account, rewrite, steps = [] }) {
   await device.openUrl(url, account, rewrite);
   const roundTrips = await device.answerRequests();
   for (const step of steps) {
@@ -72,49 +70,54 @@ function pressControl(page, name) {
   return controls.first().click();
 }
 
-async function captureFilledState(device, screen) {
-  const roundTrips = await showScreen(device, screen);
-  if (isSelected('filled')) {
-    await saveState(device, screen, 'filled');
-    expect.soft(await listDefects(device), 'defects of the filled state').toEqual([]);
-  }
-  return roundTrips;
+function listExcessRoundTrips({ untilContent }, maxCount) {
+  return untilContent > maxCount ? [`${untilContent} round trips before content`] : [];
 }
 
-/** Restarts the app on the cache that the filled state saved. */
-async function captureOfflineState(device, screen) {
-  if (!isSelected('offline')) {
-    return;
+async function captureFilledState(screen) {
+  const { device, name } = screen;
+  const uncached = await showScreen(screen);
+  await device.saveScreenshots(`${name}.filled`, { includesFullHeight: true });
+  const defects = await listDefects(device);
+  if (!isCacheable(screen)) {
+    return { defects };
   }
-  await device.restartApp();
-  await device.page.context().setOffline(true);
-  await device.page.getByText('No internet connection').last().waitFor({ state: 'attached' });
-  await device.waitForRender();
-  await saveState(device, screen, 'offline');
-  await device.page.context().setOffline(false);
-  await device.waitForRender();
-  reportRoundTrips('cached', await device.answerRequests(), 0);
+  return { defects: [...defects, ...listExcessRoundTrips(uncached, 1)], uncached };
 }
 
-async function captureLoadingAndFailedStates(device, screen) {
-  await device.openUrl(screen.url, screen.account, failResponse);
-  await saveState(device, screen, 'loading');
-  await device.answerRequests();
+async function captureLoadingState({ device, name, url, account }) {
+  await device.openUrl(url, account);
+  await device.saveScreenshots(`${name}.loading`);
+}
+
+async function captureFailedState({ device, name, url, account }) {
+  await device.openUrl(url, account, failResponse);
   // The back office retries once, after a delay.
   await expect.poll(() => device.answerRequests().then(() => device.isLoading())).toBe(false);
-  await saveState(device, screen, 'failed');
+  await device.saveScreenshots(`${name}.failed`);
 }
 
-async function captureLongState(device, screen) {
+/** Opens the screen once, then restarts the app with only its saved cache. */
+async function captureOfflineState(screen) {
+  const { device, name } = screen;
+  await showScreen(screen);
+  await device.restartApp();
+  await device.setOffline(true);
+  await device.saveScreenshots(`${name}.offline`);
+  await device.setOffline(false);
+  const cached = await device.answerRequests();
+  return { defects: listExcessRoundTrips(cached, 0), cached };
+}
+
+async function captureLongState(screen) {
   const rewrite = response => lengthenResponse(screen.rewrite?.(response) ?? response);
-  await showScreen(device, { ...screen, rewrite });
-  await saveState(device, screen, 'long');
-  expect.soft(await listLayoutDefects(device), 'defects of the long state').toEqual([]);
+  await showScreen({ ...screen, rewrite });
+  await screen.device.saveScreenshots(`${screen.name}.long`, { includesFullHeight: true });
+  return { defects: await listLayoutDefects(screen.device) };
 }
 
-function reportRoundTrips(type, roundTrips, maxCount) {
-  test.info().annotations.push({ type, description: JSON.stringify(roundTrips) });
-  expect
-    .soft(roundTrips.untilContent, `${type} round trips before content`)
-    .toBeLessThanOrEqual(maxCount);
+async function captureEmptyState(screen) {
+  const account = await screen.records.getValue(screen.newUser ?? screen.user);
+  await showScreen({ ...screen, account, rewrite: screen.emptyRewrite });
+  await screen.device.saveScreenshots(`${screen.name}.empty`, { includesFullHeight: true });
 }

@@ -60,6 +60,12 @@ export class Device {
     await this.waitForRender();
   }
 
+  async setOffline(isOffline) {
+    await this.page.context().setOffline(isOffline);
+    await this.page.waitForFunction(`navigator.onLine !== ${isOffline}`);
+    await this.waitForRender();
+  }
+
   waitForRender() {
     return this.page.evaluate(waitForStableMarkup);
   }

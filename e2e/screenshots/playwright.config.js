@@ -8,7 +8,7 @@ module.exports = defineConfig({
   testMatch: '*.capture.js',
   outputDir: '../../test-results/screenshots',
   globalSetup: '../support/globalSetup.js',
-  reporter: [['list'], ['./roundTripReporter.js']],
+  reporter: [['list'], ['./reporter.js']],
   fullyParallel: true,
   timeout: 240_000,
 });

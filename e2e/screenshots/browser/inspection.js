@@ -31,7 +31,8 @@ export function listOverflows(elements) {
     const hasBox = [element, parent].every(
       box => !['inline', 'contents'].includes(getComputedStyle(box).display),
     );
-    const right = element.getBoundingClientRect().right + Math.min(0, parseFloat(style.marginRight));
+    const right =
+      element.getBoundingClientRect().right + Math.min(0, parseFloat(style.marginRight));
     return hasBox && isInFlow && !isScrolled && right > parent.getBoundingClientRect().right + 1;
   }
 
@@ -47,7 +48,8 @@ export function listBrokenAmounts(elements) {
     range.setStart(textNode, match.index);
     range.setEnd(textNode, match.index + match[0].length);
     const lineTops = new Set([...range.getClientRects()].map(rectangle => rectangle.top));
-    const isClipped = range.getBoundingClientRect().right > element.getBoundingClientRect().right + 1;
+    const isClipped =
+      range.getBoundingClientRect().right > element.getBoundingClientRect().right + 1;
     return lineTops.size > 1 || isClipped;
   }
 
