@@ -1,5 +1,3 @@
-import { keepPreviousData } from '@tanstack/react-query';
-
 import { useApiMutation, useApiQuery, usePagedQuery } from './queries';
 
 /** @typedef {import('./schema').components['schemas']} Schemas */
@@ -17,7 +15,6 @@ export function useCatalogItems({ supplierId, search }) {
     queryKey: ['catalog', 'list', query],
     url: '/catalog-items',
     query,
-    placeholderData: keepPreviousData,
     meta: { isPersisted: !search },
   });
 }

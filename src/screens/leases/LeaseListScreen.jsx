@@ -72,7 +72,7 @@ function getEmptyState(filter, navigation) {
         title: 'No leases yet',
         message: 'Open a unit in one of your properties to add its tenant.',
         actionLabel: 'Choose a property',
-        onAction: () => navigation.navigate('PropertyList'),
+        onAction: () => navigation.popTo('Tabs', { screen: 'PortfolioTab' }),
       };
   }
 }

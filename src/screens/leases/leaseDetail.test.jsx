@@ -6,6 +6,7 @@ import { getToday } from '../../utils/dates';
 import { LeaseDetailScreen } from './LeaseDetailScreen';
 
 const PAYMENT_ROUTE = 'POST /leases/lease-1/rent-payments';
+const VOID_ROUTE = 'POST /rent-payments/payment-1/void';
 
 function renderLease({ detail = buildLeaseDetail(), user, responses } = {}) {
   return renderScreen(LeaseDetailScreen, {
@@ -67,15 +68,21 @@ test('keeps an amount that the server refuses, beside the reason', async () => {
   expect(screen.getByLabelText('Amount received')).toHaveDisplayValue('3,000,000');
 });
 
-test('voids a payment only after confirmation', async () => {
-  const route = 'POST /rent-payments/payment-1/void';
-  const { server } = await renderLease({ responses: { [route]: {} } });
+test('asks before voiding a payment', async () => {
+  const { server } = await renderLease();
 
   await pressButton('Void');
-  expect(server.getRequests(route)).toHaveLength(0);
+
+  expect(server.getRequests(VOID_ROUTE)).toHaveLength(0);
+});
+
+test('voids a payment once confirmed', async () => {
+  const { server } = await renderLease({ responses: { [VOID_ROUTE]: {} } });
+  await pressButton('Void');
+
   await pressButton('Void payment');
 
-  await waitFor(() => expect(server.getRequests(route)).toHaveLength(1));
+  await waitFor(() => expect(server.getRequests(VOID_ROUTE)).toHaveLength(1));
 });
 
 test('spreads a part payment over the oldest periods first', async () => {

@@ -1,21 +1,16 @@
-import { useState } from 'react';
-
-import { AppText, BottomSheet, Button, Row, RowGroup } from '../../components';
+import { AppText, BottomSheet, Button, RowGroup } from '../../components';
 import { CatalogItemRow } from '../catalog/CatalogItemRow';
 import { CatalogList } from '../catalog/CatalogList';
-import { NewCatalogItemSheet } from '../catalog/NewCatalogItemSheet';
 
 /** Calls `onSelect` with the catalogue item that answers `requestedItem`, or with null to leave it out. */
 export function CatalogPickerSheet({ requestedItem, suggestedItems, onSelect, onClose }) {
-  const [isAddingItem, setIsAddingItem] = useState(false);
-  if (isAddingItem) {
-    return (
-      <NewCatalogItemSheet initialValues={requestedItem} onCreate={onSelect} onClose={onClose} />
-    );
+  function selectItem(item) {
+    onClose();
+    onSelect(item);
   }
 
   function renderRow(item) {
-    return <CatalogItemRow key={item.id} item={item} onPress={() => onSelect(item)} />;
+    return <CatalogItemRow key={item.id} item={item} onPress={() => selectItem(item)} />;
   }
 
   const suggestions = suggestedItems.length > 0 && (
@@ -30,16 +25,7 @@ export function CatalogPickerSheet({ requestedItem, suggestedItems, onSelect, on
     </>
   );
   const footer = (
-    <Row>
-      <Button label="Leave out" variant="secondary" isFlexible onPress={() => onSelect(null)} />
-      <Button
-        label="New item"
-        icon="plus"
-        variant="tinted"
-        isFlexible
-        onPress={() => setIsAddingItem(true)}
-      />
-    </Row>
+    <Button label="None of these" variant="secondary" onPress={() => selectItem(null)} />
   );
   return (
     <BottomSheet title={requestedItem.name} footer={footer} isScrollable={false} onClose={onClose}>
@@ -47,7 +33,7 @@ export function CatalogPickerSheet({ requestedItem, suggestedItems, onSelect, on
         header={suggestions}
         empty={{
           title: 'Your catalogue is empty',
-          message: 'Add this as a new item to quote for it.',
+          message: 'Close this, then tap New item to quote for it.',
         }}
         renderRow={renderRow}
       />

@@ -1,17 +1,10 @@
 import { memo, useState } from 'react';
-import { useFormContext, useWatch } from 'react-hook-form';
+import { useController, useFormContext } from 'react-hook-form';
 
-import {
-  AmountField,
-  AppText,
-  Card,
-  Column,
-  PickerBox,
-  QuantityField,
-  Row,
-  Touchable,
-} from '../../components';
+import { AmountField, AppText, Button, Card, Column, QuantityField, Row } from '../../components';
+import { PickerField } from '../../components/form/PickerField';
 import { formatUnitQuantity } from '../../utils/units';
+import { NewCatalogItemSheet } from '../catalog/NewCatalogItemSheet';
 import { CatalogPickerSheet } from './CatalogPickerSheet';
 import { QuoteLineStatus } from './QuoteLineStatus';
 import { buildLineValues } from './supplierQuoteForm';
@@ -24,11 +17,10 @@ export const QuoteLineEditor = memo(function QuoteLineEditor({
 }) {
   const path = `lines.${index}`;
   const { setValue, clearErrors } = useFormContext();
-  const catalogItem = useWatch({ name: `${path}.catalogItem`, exact: true });
-  const [isPicking, setIsPicking] = useState(false);
+  const controller = useController({ name: `${path}.catalogItem` });
+  const catalogItem = controller.field.value;
 
   function selectItem(item) {
-    setIsPicking(false);
     for (const [name, value] of Object.entries(buildLineValues(requestedItem, item))) {
       setValue(`${path}.${name}`, value, { shouldDirty: true });
     }
@@ -41,45 +33,77 @@ export const QuoteLineEditor = memo(function QuoteLineEditor({
         <AppText variant="heading">{requestedItem.name}</AppText>
         <AppText variant="caption">{`The buyer needs ${formatUnitQuantity(requestedItem.qty, requestedItem.unit)}`}</AppText>
       </Column>
-      <Touchable
+      <PickerField
+        controller={controller}
         aria-label={`Catalogue item for ${requestedItem.name}`}
-        aria-valuetext={catalogItem?.name}
-        onPress={() => setIsPicking(true)}
-      >
-        <PickerBox text={catalogItem?.name} placeholder="Choose from your catalogue" />
-      </Touchable>
+        text={catalogItem?.name}
+        placeholder="Choose from your catalogue"
+        renderPicker={onClose => (
+          <CatalogPickerSheet
+            requestedItem={requestedItem}
+            suggestedItems={suggestedItems}
+            onSelect={selectItem}
+            onClose={onClose}
+          />
+        )}
+      />
       {catalogItem ? (
         <>
-          <Row gap="md" align="flex-start">
-            <QuantityField
-              name={`${path}.qty`}
-              label="Quantity"
-              aria-label={`Quantity of ${requestedItem.name}`}
-              hint={`${formatUnitQuantity(catalogItem.stock, catalogItem.unit)} in stock`}
-              nextName={`${path}.unit_kobo`}
-              isFlexible
-            />
-            <AmountField
-              name={`${path}.unit_kobo`}
-              label="Price"
-              aria-label={`Price of ${requestedItem.name}`}
-              hint={`Per ${catalogItem.unit}`}
-              isFlexible
-            />
-          </Row>
+          <PriceFields path={path} requestedItem={requestedItem} catalogItem={catalogItem} />
           <QuoteLineStatus index={index} catalogItem={catalogItem} />
         </>
       ) : (
-        <AppText variant="caption">Left out of your quote.</AppText>
-      )}
-      {isPicking && (
-        <CatalogPickerSheet
-          requestedItem={requestedItem}
-          suggestedItems={suggestedItems}
-          onSelect={selectItem}
-          onClose={() => setIsPicking(false)}
-        />
+        <OmittedLine requestedItem={requestedItem} onCreateItem={selectItem} />
       )}
     </Card>
   );
 });
+
+function PriceFields({ path, requestedItem, catalogItem }) {
+  return (
+    <Row gap="md" align="flex-start">
+      <QuantityField
+        name={`${path}.qty`}
+        label="Quantity"
+        aria-label={`Quantity of ${requestedItem.name}`}
+        hint={`${formatUnitQuantity(catalogItem.stock, catalogItem.unit)} in stock`}
+        nextName={`${path}.unit_kobo`}
+        isFlexible
+      />
+      <AmountField
+        name={`${path}.unit_kobo`}
+        label="Price"
+        aria-label={`Price of ${requestedItem.name}`}
+        hint={`Per ${catalogItem.unit}`}
+        isFlexible
+      />
+    </Row>
+  );
+}
+
+/** Its sheet is not opened from the picker's, because iOS cannot present one modal while another closes. */
+function OmittedLine({ requestedItem, onCreateItem }) {
+  const [isAddingItem, setIsAddingItem] = useState(false);
+  return (
+    <Row>
+      <AppText variant="caption" isFlexible>
+        Left out of your quote.
+      </AppText>
+      <Button
+        label="New item"
+        aria-label={`New item for ${requestedItem.name}`}
+        icon="plus"
+        variant="tinted"
+        isCompact
+        onPress={() => setIsAddingItem(true)}
+      />
+      {isAddingItem && (
+        <NewCatalogItemSheet
+          initialValues={requestedItem}
+          onCreate={onCreateItem}
+          onClose={() => setIsAddingItem(false)}
+        />
+      )}
+    </Row>
+  );
+}

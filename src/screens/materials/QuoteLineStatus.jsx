@@ -3,7 +3,7 @@ import { useFormContext, useWatch } from 'react-hook-form';
 
 import { Amount, Notice, Row, StatusPill } from '../../components';
 import { QuickEditSheet } from '../catalog/QuickEditSheet';
-import { priceLine } from './supplierQuoteForm';
+import { priceLine } from './quotePricing';
 
 /** The total of the quote editor's line `index`, or that `catalogItem` has too little stock for it. */
 export function QuoteLineStatus({ index, catalogItem }) {

@@ -59,7 +59,6 @@ export function SupplierQuoteComparison({ quotes, requestedItems }) {
     <ComparisonTable
       items={columns}
       getItemName={({ quote }) => quote.supplier.name}
-
       renderHeader={column => <SupplierHeader column={column} />}
       rows={rows}
       renderFooter={column => <AcceptFooter {...column} />}

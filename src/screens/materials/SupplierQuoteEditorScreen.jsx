@@ -19,9 +19,11 @@ import { useStableId } from '../../hooks/useStableId';
 import { addToDate, getToday } from '../../utils/dates';
 import { formatJobLocation } from '../jobs/formatJobLocation';
 import { QuoteLineEditor } from './QuoteLineEditor';
+import { calculateQuoteTotal } from './quotePricing';
 import {
+  buildFieldNames,
   buildQuoteValues,
-  calculateQuoteTotal,
+  listQuotedIndexes,
   MAX_VALIDITY_DAYS,
   quoteSchema,
 } from './supplierQuoteForm';
@@ -45,16 +47,18 @@ function QuoteForm({ request, suggestions }) {
   const id = useStableId();
   const sendQuote = useSendSupplierQuote(request.id);
   const form = useZodForm(quoteSchema, buildQuoteValues(request, suggestions));
-  const hasQuotedLine = useWatch({
+  const quotedIndexes = useWatch({
     control: form.control,
     name: 'lines',
-    compute: lines => lines.some(line => line.catalogItem),
+    compute: listQuotedIndexes,
   });
+  const hasQuotedLine = quotedIndexes.length > 0;
   const today = getToday();
 
   return (
     <FormScreen
       form={form}
+      fieldNames={buildFieldNames(quotedIndexes)}
       subtitle={formatJobLocation(request)}
       footer={
         hasQuotedLine ? (

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { buildPage, fillField, pressButton, renderScreen } from '../../testing';
+import { buildErrorResponse, buildPage, fillField, pressButton, renderScreen } from '../../testing';
 import {
   buildCatalogItem,
   buildMaterialRequest,
@@ -111,8 +111,7 @@ test('quotes an item that is added to the catalogue from the editor', async () =
     responses: { 'POST /catalog-items': ({ body }) => buildCatalogItem({ ...body, id: 'item-2' }) },
   });
 
-  await pressButton('Catalogue item for Plaster');
-  await pressButton('New item');
+  await pressButton('New item for Plaster');
   await fillField('Price', '4,000');
   await fillField('In stock', '10');
   await pressButton('Add to catalogue');
@@ -128,10 +127,30 @@ test('cannot send a quote with every line left out', async () => {
   await renderEditor();
 
   await pressButton('Catalogue item for Cement');
-  await pressButton('Leave out');
+  await pressButton('None of these');
 
   expect(screen.getByRole('button', { name: 'Send quote' })).toBeDisabled();
 });
+
+test.each(['catalog_item_id', 'qty', 'unit_kobo'])(
+  'a server error on %s belongs to its line, although an earlier line is left out',
+  async field => {
+    const message = 'Change this line.';
+    await renderEditor({
+      suggestions: [[], [buildCatalogItem()]],
+      responses: {
+        [SEND_ROUTE]: buildErrorResponse(400, { fields: { [`items.0.${field}`]: message } }),
+      },
+    });
+    await pressButton('Send quote');
+    await screen.findByText(message);
+
+    await pressButton('Catalogue item for Plaster');
+    await pressButton('None of these');
+
+    expect(screen.queryByText(message)).toBeNull();
+  },
+);
 
 test('a revision starts from the withdrawn quote', async () => {
   const withdrawnQuote = buildSupplierQuote({

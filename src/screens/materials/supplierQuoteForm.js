@@ -2,8 +2,8 @@
 import { z } from 'zod';
 
 import { addToDate, getToday } from '../../utils/dates';
-import { calculateLineTotal, formatAmountInput, parseAmount } from '../../utils/money';
-import { formatQuantity, parseQuantity } from '../../utils/quantity';
+import { formatAmountInput } from '../../utils/money';
+import { formatQuantity } from '../../utils/quantity';
 import {
   createAmountSchema,
   createIntegerSchema,
@@ -84,38 +84,17 @@ function copyQuotedLine(line, suggestedItems) {
   };
 }
 
-/**
- * Prices the form's lines as the server will: lines of one catalogue item share its stock in order,
- * a part of a unit uses a whole one, and a line that is out of stock is not charged.
- * @returns {{ isInStock: boolean, totalKobo: number }[]}
- */
-export function priceLines(lines) {
-  const usedStockByItemId = new Map();
-  return lines.map(({ catalogItem, qty, unit_kobo }) => {
-    const thousandths = parseQuantity(qty) ?? 0;
-    const usedStock = (usedStockByItemId.get(catalogItem?.id) ?? 0) + Math.ceil(thousandths / 1000);
-    if (!catalogItem || usedStock > catalogItem.stock) {
-      return { isInStock: false, totalKobo: 0 };
-    }
-    usedStockByItemId.set(catalogItem.id, usedStock);
-    return {
-      isInStock: true,
-      totalKobo: calculateLineTotal(thousandths, parseAmount(unit_kobo) ?? 0),
-    };
-  });
+export function listQuotedIndexes(lines) {
+  return lines.filter(line => line.catalogItem).map(line => line.request_item_index);
 }
 
-/** Returns `priceLines(lines)[index]` without pricing the lines of other catalogue items. */
-export function priceLine(lines, index) {
-  const itemId = lines[index].catalogItem?.id;
-  return priceLines(
-    lines.slice(0, index + 1).filter(line => line.catalogItem?.id === itemId),
-  ).pop();
-}
-
-export function calculateQuoteTotal(lines, deliveryText) {
-  return priceLines(lines).reduce(
-    (sum, line) => sum + line.totalKobo,
-    parseAmount(deliveryText) ?? 0,
+/** Returns the form's field for each field of the API, whose `items` are only the quoted lines. */
+export function buildFieldNames(quotedIndexes) {
+  return Object.fromEntries(
+    quotedIndexes.flatMap((lineIndex, itemIndex) => [
+      [`items.${itemIndex}.catalog_item_id`, `lines.${lineIndex}.catalogItem`],
+      [`items.${itemIndex}.qty`, `lines.${lineIndex}.qty`],
+      [`items.${itemIndex}.unit_kobo`, `lines.${lineIndex}.unit_kobo`],
+    ]),
   );
 }

@@ -34,11 +34,13 @@ describe('portfolio', () => {
     });
   }
 
-  test('flags arrears and expiring leases on a property', async () => {
+  test.each([
+    ['arrears', '₦300,000.00 owed'],
+    ['expiring leases', '2 leases ending'],
+  ])('flags %s on a property', async (_flagName, expectedLabel) => {
     await renderPortfolio();
 
-    expect(await screen.findByText('₦300,000.00 owed')).toBeOnTheScreen();
-    expect(screen.getByText('2 leases ending')).toBeOnTheScreen();
+    expect(await screen.findByText(expectedLabel)).toBeOnTheScreen();
   });
 
   test('opens the leases in arrears from the summary', async () => {

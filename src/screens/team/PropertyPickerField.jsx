@@ -1,6 +1,5 @@
 import { useState } from 'react';
 import { useController } from 'react-hook-form';
-import { Keyboard } from 'react-native';
 
 import { useFetchPropertyIds, useProperties } from '../../api/properties';
 import {
@@ -11,13 +10,11 @@ import {
   Column,
   Divider,
   ErrorNotice,
-  FieldFrame,
   PagedList,
-  PickerBox,
   Row,
   SearchInput,
-  Touchable,
 } from '../../components';
+import { PickerField } from '../../components/form/PickerField';
 import { formatInteger } from '../../utils/decimal';
 import {
   describePropertyParties,
@@ -34,29 +31,24 @@ const NO_PROPERTIES = {
 
 /** The form's `property_ids`, chosen from the properties that match `filters`. */
 export function PropertyPickerField({ hint, filters }) {
-  const { field, fieldState } = useController({ name: 'property_ids' });
-  const [isOpen, setIsOpen] = useState(false);
-  const text = field.value.length > 0 ? formatPropertyCount(field.value.length) : '';
-
-  function openSheet() {
-    Keyboard.dismiss();
-    setIsOpen(true);
-  }
-
+  const controller = useController({ name: 'property_ids' });
+  const { value: selectedIds, onChange } = controller.field;
   return (
-    <FieldFrame label="Properties" hint={hint} error={fieldState.error} focusRef={field.ref}>
-      <Touchable aria-label="Properties" accessibilityValue={{ text }} onPress={openSheet}>
-        <PickerBox text={text} placeholder="Choose properties" hasError={fieldState.invalid} />
-      </Touchable>
-      {isOpen && (
+    <PickerField
+      controller={controller}
+      label="Properties"
+      hint={hint}
+      text={selectedIds.length > 0 ? formatPropertyCount(selectedIds.length) : ''}
+      placeholder="Choose properties"
+      renderPicker={onClose => (
         <PropertyPickerSheet
           filters={filters}
-          selectedIds={field.value}
-          onChange={field.onChange}
-          onClose={() => setIsOpen(false)}
+          selectedIds={selectedIds}
+          onChange={onChange}
+          onClose={onClose}
         />
       )}
-    </FieldFrame>
+    />
   );
 }
 

@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { Fragment } from 'react';
 
 import { useTeam } from '../../api/team';
 import { EmptyState, QueryGate, Screen } from '../../components';
@@ -11,7 +12,8 @@ export function TeamEntryGate({ findEntry, children }) {
   function renderEntry(team) {
     const entry = findEntry(team);
     if (entry) {
-      return children(entry, team);
+      // A form copies its entry once. Saving a cached one would undo changes made since.
+      return <Fragment key={JSON.stringify(entry)}>{children(entry, team)}</Fragment>;
     }
     return (
       <Screen>
