@@ -1,8 +1,11 @@
 import { screen } from '@testing-library/react-native';
 
-import { createFakePlatform, pressButton, renderScreen } from '../../testing';
+import { buildErrorResponse, createFakePlatform, pressButton, renderScreen } from '../../testing';
 import { ImportScreen } from './ImportScreen';
 
+const PREVIEW_ROUTE = 'POST /imports/portfolio/preview';
+const COMMIT_ROUTE = 'POST /imports/portfolio';
+const SERVER_FAILURE = buildErrorResponse(503, { message: 'Try again in a minute.' });
 const LAGOS_POINT = { lat: 6.45, lng: 3.4 };
 const NEW_ROW = {
   row_number: 2,
@@ -20,8 +23,8 @@ const INVALID_ROW = {
 };
 const NO_CHANGES = { property_count: 0, unit_count: 0, lease_count: 0, invitation_count: 0 };
 
-function buildResponse(overrides) {
-  const result = {
+function buildResult(overrides) {
+  return {
     can_import: true,
     property_count: 1,
     unit_count: 3,
@@ -32,10 +35,9 @@ function buildResponse(overrides) {
     rows: [NEW_ROW],
     ...overrides,
   };
-  return { status: 200, bodyText: JSON.stringify(result) };
 }
 
-function buildPinResponse(...addresses) {
+function buildPinResult(...addresses) {
   const rows = addresses.map((address, index) => ({
     ...NEW_ROW,
     row_number: index + 2,
@@ -43,17 +45,21 @@ function buildPinResponse(...addresses) {
     address,
     suggested_place: LAGOS_POINT,
   }));
-  return buildResponse({ can_import: false, rows });
+  return buildResult({ can_import: false, rows });
 }
 
-/** Answers the first uploads with `responses`, and later ones with a result that is ready to import. */
-async function chooseFile(responses, platform = createFakePlatform()) {
-  const { uploadFile } = platform.fileTransfer;
-  uploadFile.mockResolvedValue(buildResponse());
-  responses.forEach(response => uploadFile.mockResolvedValueOnce(response));
-  await renderScreen(ImportScreen, { params: { kind: 'portfolio' }, platform });
+/** Answers the first previews with `previews`, and later ones with a result that is ready to import. */
+async function chooseFile(previews, platform = createFakePlatform()) {
+  const { server } = await renderScreen(ImportScreen, {
+    params: { kind: 'portfolio' },
+    platform,
+    responses: {
+      [PREVIEW_ROUTE]: () => previews.shift() ?? buildResult(),
+      [COMMIT_ROUTE]: buildResult(),
+    },
+  });
   await pressButton('Choose a file');
-  return uploadFile;
+  return server;
 }
 
 async function placeNextPin() {
@@ -62,63 +68,63 @@ async function placeNextPin() {
   await pressButton('Use this spot');
 }
 
-function getLastPins(uploadFile) {
-  return JSON.parse(uploadFile.mock.lastCall[0].fields.pins);
+function getLastPins(server) {
+  return JSON.parse(server.getRequests(PREVIEW_ROUTE).at(-1).body.pins);
 }
 
 test('says how many invitations go out before importing', async () => {
-  const uploadFile = await chooseFile([]);
+  const server = await chooseFile([]);
 
   await pressButton('Import');
 
   expect(await screen.findByText('We will email an invitation to 2 tenants.')).toBeOnTheScreen();
-  expect(uploadFile).toHaveBeenCalledTimes(1);
+  expect(server.getRequests(COMMIT_ROUTE)).toHaveLength(0);
 });
 
 test('imports the file once confirmed', async () => {
-  const uploadFile = await chooseFile([]);
+  const server = await chooseFile([]);
 
   await pressButton('Import');
   await pressButton('Import and invite');
 
   expect(await screen.findByText(/We saved 1 property, 3 units and 2 leases/)).toBeOnTheScreen();
-  expect(uploadFile.mock.lastCall[0].url).toMatch(/\/imports\/portfolio$/);
+  expect(server.getRequests(COMMIT_ROUTE)).toHaveLength(1);
 });
 
 test('shows only the rows to fix, with their columns', async () => {
-  await chooseFile([buildResponse({ can_import: false, rows: [NEW_ROW, INVALID_ROW] })]);
+  await chooseFile([buildResult({ can_import: false, rows: [NEW_ROW, INVALID_ROW] })]);
 
   expect(await screen.findByText('Rent: Fill in this cell.')).toBeOnTheScreen();
   expect(screen.queryByText(NEW_ROW.title)).not.toBeOnTheScreen();
 });
 
 test('names the columns that it will skip', async () => {
-  await chooseFile([buildResponse({ ignored_columns: ['Phone', 'Remarks'] })]);
+  await chooseFile([buildResult({ ignored_columns: ['Phone', 'Remarks'] })]);
 
   expect(await screen.findByText('Columns we will skip: Phone, Remarks.')).toBeOnTheScreen();
 });
 
 test('offers no import when the file adds nothing', async () => {
-  await chooseFile([buildResponse(NO_CHANGES)]);
+  await chooseFile([buildResult(NO_CHANGES)]);
 
   expect(await screen.findByRole('button', { name: 'Choose another file' })).toBeOnTheScreen();
 });
 
 test('uploads again only after every address has a pin', async () => {
-  const uploadFile = await chooseFile([
-    buildPinResponse('7 Unity Close', '7 Unity Close', '9 Peace Close'),
+  const server = await chooseFile([
+    buildPinResult('7 Unity Close', '7 Unity Close', '9 Peace Close'),
   ]);
 
   await placeNextPin();
   await placeNextPin();
   await screen.findByText('Ready to import');
 
-  expect(uploadFile).toHaveBeenCalledTimes(2);
-  expect(getLastPins(uploadFile)).toHaveLength(2);
+  expect(server.getRequests(PREVIEW_ROUTE)).toHaveLength(2);
+  expect(getLastPins(server)).toHaveLength(2);
 });
 
 test('asks again for a pin that the server refused', async () => {
-  await chooseFile([buildPinResponse('7 Unity Close'), buildPinResponse('7 Unity Close')]);
+  await chooseFile([buildPinResult('7 Unity Close'), buildPinResult('7 Unity Close')]);
 
   await placeNextPin();
 
@@ -126,20 +132,17 @@ test('asks again for a pin that the server refused', async () => {
 });
 
 test('keeps the pins after a failed check', async () => {
-  const uploadFile = await chooseFile([
-    buildPinResponse('7 Unity Close'),
-    { status: 502, bodyText: '' },
-  ]);
+  const server = await chooseFile([buildPinResult('7 Unity Close'), SERVER_FAILURE]);
   await placeNextPin();
 
   await pressButton('Check again');
   await screen.findByText('Ready to import');
 
-  expect(getLastPins(uploadFile)).toEqual([{ address: '7 Unity Close', ...LAGOS_POINT }]);
+  expect(getLastPins(server)).toEqual([{ address: '7 Unity Close', ...LAGOS_POINT }]);
 });
 
 test('retries a failed upload without picking the file again', async () => {
-  await chooseFile([{ status: 502, bodyText: '' }]);
+  await chooseFile([SERVER_FAILURE]);
 
   await pressButton('Try again');
 
@@ -153,8 +156,8 @@ test('refuses an oversized file without uploading it', async () => {
     byteCount: 6_000_000,
   });
 
-  const uploadFile = await chooseFile([], platform);
+  const server = await chooseFile([], platform);
 
   expect(await screen.findByText('That file is too large. The limit is 5 MB.')).toBeOnTheScreen();
-  expect(uploadFile).not.toHaveBeenCalled();
+  expect(server.getRequests(PREVIEW_ROUTE)).toHaveLength(0);
 });
