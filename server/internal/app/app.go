@@ -108,7 +108,7 @@ func (a *App) Close() error { return a.Redis.Close() }
 func (a *App) startPublishing() (stopPublishing func()) {
 	ctx, cancel := context.WithCancel(context.Background())
 	var group sync.WaitGroup
-	group.Go(func() { _ = a.dispatcher.Run(ctx) })
+	group.Go(func() { a.dispatcher.Run(ctx) })
 	group.Go(func() { a.broker.RunPublisher(ctx) })
 	return func() {
 		cancel()

@@ -2,6 +2,7 @@ package worker
 
 import (
 	"context"
+	"errors"
 	"log/slog"
 	"sync"
 	"time"
@@ -12,10 +13,15 @@ import (
 	"ulofix/server/internal/task"
 )
 
-const dispatchInterval = 250 * time.Millisecond
+const (
+	dispatchInterval = 250 * time.Millisecond
+	// uniqueDuration is how long a queued or running task excludes a copy of itself,
+	// and so also how long a killed worker delays the task that it was running.
+	uniqueDuration = 30 * time.Second
+)
 
 // Dispatcher enqueues triggered tasks in the background, so a request never waits for Redis.
-// Triggers of one task within dispatchInterval become one run.
+// A trigger is kept until Redis accepts it, and the triggers of one task until then become one run.
 type Dispatcher struct {
 	client    *asynq.Client
 	queueName string
@@ -41,27 +47,37 @@ func (d *Dispatcher) TriggerTask(name task.Name) {
 }
 
 // Run blocks until ctx ends.
-func (d *Dispatcher) Run(ctx context.Context) error {
+func (d *Dispatcher) Run(ctx context.Context) {
 	ticks := time.Tick(dispatchInterval)
 	for {
 		select {
 		case <-ctx.Done():
-			return nil
+			return
 		case <-ticks:
-			d.enqueueTriggeredTasks(ctx)
+			for name := range d.takeTriggeredTasks() {
+				d.enqueueTask(ctx, name)
+			}
 		}
 	}
 }
 
-func (d *Dispatcher) enqueueTriggeredTasks(ctx context.Context) {
+func (d *Dispatcher) takeTriggeredTasks() map[task.Name]bool {
 	d.mutex.Lock()
+	defer d.mutex.Unlock()
 	triggeredTasks := d.triggeredTasks
 	d.triggeredTasks = map[task.Name]bool{}
-	d.mutex.Unlock()
+	return triggeredTasks
+}
 
-	for name := range triggeredTasks {
-		if _, err := d.client.EnqueueContext(ctx, newAsynqTask(name, d.queueName)); err != nil {
-			slog.WarnContext(ctx, "task not enqueued; it runs at its next interval", "task", name, "error", err)
-		}
+// enqueueTask also keeps the trigger of a duplicate, because a running sweep may have listed its rows already.
+func (d *Dispatcher) enqueueTask(ctx context.Context, name task.Name) {
+	_, err := d.client.EnqueueContext(ctx, asynq.NewTask(string(name), nil),
+		asynq.Queue(d.queueName), asynq.Unique(uniqueDuration), asynq.MaxRetry(0), asynq.Timeout(taskTimeout))
+	if err == nil || ctx.Err() != nil {
+		return
+	}
+	d.TriggerTask(name)
+	if !errors.Is(err, asynq.ErrDuplicateTask) {
+		slog.WarnContext(ctx, "task not enqueued; it runs when Redis answers", "task", name, "error", err)
 	}
 }

@@ -3,9 +3,9 @@ package worker
 
 import (
 	"context"
-	"errors"
 	"fmt"
 	"log/slog"
+	"sync"
 	"time"
 
 	"github.com/hibiken/asynq"
@@ -16,9 +16,10 @@ import (
 )
 
 const (
-	concurrency  = 6
-	taskTimeout  = 10 * time.Minute
-	pollInterval = 200 * time.Millisecond
+	concurrency     = 6
+	taskTimeout     = 10 * time.Minute
+	pollInterval    = 200 * time.Millisecond
+	shutdownTimeout = 15 * time.Second
 )
 
 // Worker schedules each of Tasks at its interval and runs whatever is in QueueName.
@@ -28,45 +29,47 @@ type Worker struct {
 	Tasks     []task.Definition
 }
 
-// Run blocks until ctx ends, then waits for the running tasks.
+// Run blocks until ctx ends, then waits up to shutdownTimeout for the running tasks.
 func (w *Worker) Run(ctx context.Context) error {
 	mux := asynq.NewServeMux()
-	scheduler := asynq.NewSchedulerFromRedisClient(w.Redis, &asynq.SchedulerOpts{LogLevel: asynq.FatalLevel})
 	for _, definition := range w.Tasks {
 		mux.Handle(string(definition.Name), newTaskHandler(definition))
-		if _, err := scheduler.Register("@every "+definition.Interval.String(), newAsynqTask(definition.Name, w.QueueName)); err != nil {
-			return fmt.Errorf("schedule task %s: %w", definition.Name, err)
-		}
 	}
 	server := asynq.NewServerFromRedisClient(w.Redis, asynq.Config{
 		Concurrency:       concurrency,
 		Queues:            map[string]int{w.QueueName: 1},
 		TaskCheckInterval: pollInterval,
+		ShutdownTimeout:   shutdownTimeout,
+		Logger:            queueLogger{},
 		LogLevel:          asynq.ErrorLevel,
 	})
-	defer server.Shutdown()
-	defer scheduler.Shutdown()
-
-	if err := errors.Join(server.Start(mux), scheduler.Start()); err != nil {
+	if err := server.Start(mux); err != nil {
 		return fmt.Errorf("start worker on queue %s: %w", w.QueueName, err)
 	}
-	<-ctx.Done()
+	defer server.Shutdown()
+
+	runScheduler(ctx, NewDispatcher(w.Redis, w.QueueName), w.Tasks)
 	return nil
 }
 
 // newTaskHandler logs a failure and reports success, because the next sweep is the retry.
+// It skips a task that this process is already running, so a slow sweep occupies one slot.
 func newTaskHandler(definition task.Definition) asynq.HandlerFunc {
+	var runMutex sync.Mutex
 	return func(ctx context.Context, _ *asynq.Task) error {
-		outcome := "success"
-		if err := definition.Run(ctx); err != nil {
-			outcome = "failure"
-			slog.ErrorContext(ctx, "task failed", "task", definition.Name, "error", err)
+		if !runMutex.TryLock() {
+			return nil
 		}
-		telemetry.TaskRuns.WithLabelValues(string(definition.Name), outcome).Inc()
+		defer runMutex.Unlock()
+
+		// The count is deferred so that it includes a panic, which asynq recovers and logs.
+		outcome := "failure"
+		defer func() { telemetry.TaskRuns.WithLabelValues(string(definition.Name), outcome).Inc() }()
+		if err := definition.Run(ctx); err != nil {
+			slog.ErrorContext(ctx, "task failed", "task", definition.Name, "error", err)
+			return nil
+		}
+		outcome = "success"
 		return nil
 	}
-}
-
-func newAsynqTask(name task.Name, queueName string) *asynq.Task {
-	return asynq.NewTask(string(name), nil, asynq.Queue(queueName), asynq.MaxRetry(0), asynq.Timeout(taskTimeout))
 }

@@ -69,9 +69,12 @@ func TestWorkerRunsTaskTriggeredByCommit(t *testing.T) {
 	workerResult := make(chan error, 1)
 	go func() { workerResult <- server.Worker.Run(ctx) }()
 
-	enqueueWelcomeMessage(t, server)
+	// The first email may be sent by the run at start-up.
+	for expectedCount := 1; expectedCount <= 2; expectedCount++ {
+		enqueueWelcomeMessage(t, server)
+		require.Eventually(t, func() bool { return len(server.Emails.ListEmails(welcomeMessage.Recipient)) == expectedCount }, 30*time.Second, 20*time.Millisecond)
+	}
 
-	require.Eventually(t, func() bool { return len(server.Emails.ListEmails(welcomeMessage.Recipient)) == 1 }, 30*time.Second, 20*time.Millisecond)
 	stopWorker()
 	require.NoError(t, <-workerResult)
 }
