@@ -13,6 +13,7 @@ CREATE TABLE notifications (
     created_at timestamptz NOT NULL
 );
 CREATE INDEX ON notifications (user_id, created_at, id);
+CREATE INDEX ON notifications (created_at);
 CREATE INDEX ON notifications (push_due_at) WHERE push_due_at IS NOT NULL;
 CREATE INDEX ON notifications (user_id) WHERE NOT is_read;
 

@@ -7,6 +7,7 @@ import (
 
 	"ulofix/server/internal/database"
 	"ulofix/server/internal/mail"
+	"ulofix/server/internal/notification"
 	"ulofix/server/internal/user"
 )
 
@@ -15,11 +16,15 @@ type emailPushSender struct {
 	db *database.DB
 }
 
-// Send puts an email to userID in the outbox. An erased user has no address and gets none.
-func (s *emailPushSender) Send(ctx context.Context, userID uuid.UUID, title, body string) error {
+// Send moves notificationID to the email outbox in one transaction, so a crash neither loses nor repeats it.
+// An erased user has no address and gets none.
+func (s *emailPushSender) Send(ctx context.Context, userID uuid.UUID, title, body string, notificationID uuid.UUID) error {
 	return s.db.RunTransaction(ctx, func(tx *database.Session) error {
 		account, err := user.LockUser(tx, userID)
 		if err != nil || account.ErasedAt != nil {
+			return err
+		}
+		if wasDue, err := notification.EndPush(tx, notificationID); err != nil || !wasDue {
 			return err
 		}
 		return mail.EnqueueMessages(tx, mail.Message{Recipient: account.Email, Subject: title, Body: body + "\n\nOpen the Ulofix app for details."})

@@ -26,7 +26,7 @@ func NewSender() *Sender {
 }
 
 // Send records the message.
-func (s *Sender) Send(_ context.Context, userID uuid.UUID, title, body string) error {
+func (s *Sender) Send(_ context.Context, userID uuid.UUID, title, body string, _ uuid.UUID) error {
 	s.mutex.Lock()
 	defer s.mutex.Unlock()
 	s.messagesByUserID[userID] = append([]Message{{Title: title, Body: body}}, s.messagesByUserID[userID]...)

@@ -16,9 +16,10 @@ import (
 
 // Email is one received message.
 type Email struct {
-	To      string `json:"to"`
-	Subject string `json:"subject"`
-	Text    string `json:"text"`
+	To        string `json:"to"`
+	Subject   string `json:"subject"`
+	Text      string `json:"text"`
+	MessageID string `json:"-"`
 }
 
 // Sink listens on a free loopback port.
@@ -88,7 +89,7 @@ func (s *session) Data(reader io.Reader) error {
 	if err != nil {
 		return fmt.Errorf("decode body: %w", err)
 	}
-	s.sink.storeEmail(Email{To: s.recipient, Subject: subject, Text: string(text)})
+	s.sink.storeEmail(Email{To: s.recipient, Subject: subject, Text: string(text), MessageID: message.Header.Get("Message-ID")})
 	return nil
 }
 

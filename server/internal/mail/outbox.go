@@ -20,7 +20,9 @@ const (
 	maxRetryDelay = time.Hour
 	// maxSendAttempts abandons an address that has been refused for about three days.
 	maxSendAttempts = 100
-	insertBatchSize = 1000
+	// maxRecordAttempts, a second apart, end before the email's claim does.
+	maxRecordAttempts = 30
+	insertBatchSize   = 1000
 )
 
 type outgoingEmail struct {
@@ -61,8 +63,12 @@ func (o *Outbox) sendDueEmails(ctx context.Context) error {
 
 func (o *Outbox) sendEmail(ctx context.Context, email *outgoingEmail) error {
 	email.AttemptCount++
-	sendError := o.Sender.SendMessage(ctx, email.Message)
-	if err := recordAttempt(o.DB.NewSession(ctx), email, sendError == nil); err != nil {
+	sendError := o.Sender.sendMessageWithID(ctx, email.Message, email.ID)
+	// An email that is sent and not recorded is sent again, so this outlasts a short outage of the database.
+	_, _, err := lo.AttemptWithDelay(maxRecordAttempts, time.Second, func(int, time.Duration) error {
+		return recordAttempt(o.DB.NewSession(context.WithoutCancel(ctx)), email, sendError == nil)
+	})
+	if err != nil {
 		return fmt.Errorf("record attempt %d of email %s: %w", email.AttemptCount, email.ID, err)
 	}
 	// An error counts towards ending the sweep, and mistyped addresses must not delay other emails.

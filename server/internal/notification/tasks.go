@@ -13,12 +13,11 @@ import (
 )
 
 const (
-	pushTimeout    = 10 * time.Second
-	pushRetryDelay = 5 * time.Minute
+	pushTimeout = 10 * time.Second
 	// maxPushAge ends the retries of a message that the push sender keeps refusing.
 	maxPushAge = 24 * time.Hour
-	// maxFailuresPerSweep ends a sweep early while the push sender is down.
-	maxFailuresPerSweep = 5
+	// retention applies to unread notifications too, because an inactive artisan still hears of each nearby job.
+	retention = 180 * 24 * time.Hour
 )
 
 type pushMessage struct {
@@ -30,48 +29,47 @@ type pushMessage struct {
 	IsVisible bool
 }
 
-// The claim commits before the message is sent, so nothing is pushed twice. A process that is
-// killed between the two loses that one push, and the notification is still in the inbox.
 const claimPushMessageSQL = `
-	UPDATE notifications SET push_due_at = NULL
+	UPDATE notifications SET push_due_at = ?
 	WHERE id = (SELECT id FROM notifications WHERE push_due_at <= ? ORDER BY push_due_at LIMIT 1 FOR UPDATE SKIP LOCKED)
 	RETURNING id, user_id, title, body, created_at, ` + isVisibleSQL + ` AS is_visible`
 
 // ListTasks returns the background tasks of this package.
 func (s *Service) ListTasks() []task.Definition {
-	return []task.Definition{{Name: sendPushMessagesTask, Interval: time.Minute, Run: s.sendDuePushMessages}}
+	return []task.Definition{
+		{Name: sendPushMessagesTask, Interval: time.Minute, Run: s.sendDuePushMessages},
+		task.NewRetentionTask(s.DB, "notifications", "push_due_at IS NULL", retention),
+	}
+}
+
+// EndPush takes notificationID out of the outbox. It reports wasDue to exactly one of any number of callers.
+func EndPush(session *database.Session, notificationID uuid.UUID) (wasDue bool, err error) {
+	result := session.Exec("UPDATE notifications SET push_due_at = NULL WHERE id = ? AND push_due_at IS NOT NULL", notificationID)
+	return result.RowsAffected == 1, result.Error
 }
 
 func (s *Service) sendDuePushMessages(ctx context.Context) error {
-	var pushErrors []error
-	for len(pushErrors) < maxFailuresPerSweep && ctx.Err() == nil {
-		// A shutdown must not interrupt a message between its claim and its result.
-		session := s.DB.NewSession(context.WithoutCancel(ctx))
-		message, found, err := database.FindRow[pushMessage](session.Raw(claimPushMessageSQL, session.Now))
-		if err != nil {
-			return fmt.Errorf("claim due push message: %w", err)
-		}
-		if !found {
-			break
-		}
-		if err := s.sendPushMessage(session, message); err != nil {
-			pushErrors = append(pushErrors, fmt.Errorf("push notification %s: %w", message.ID, err))
-		}
-	}
-	return errors.Join(pushErrors...)
+	return task.ProcessClaimedRows(ctx, s.DB, claimPushMessageSQL, s.processPushMessage)
 }
 
-// sendPushMessage returns message to the outbox if the push sender refuses it.
-func (s *Service) sendPushMessage(session *database.Session, message *pushMessage) error {
+func (s *Service) processPushMessage(ctx context.Context, message *pushMessage) error {
+	sendError := s.sendPushMessage(ctx, message)
+	session := s.DB.NewSession(ctx)
+	if sendError != nil && session.Now.Sub(message.CreatedAt) <= maxPushAge {
+		return sendError
+	}
+	_, err := EndPush(session, message.ID)
+	return errors.Join(sendError, err)
+}
+
+func (s *Service) sendPushMessage(ctx context.Context, message *pushMessage) error {
 	if !message.IsVisible {
 		return nil
 	}
-	ctx, cancel := context.WithTimeout(context.Background(), pushTimeout)
+	ctx, cancel := context.WithTimeout(ctx, pushTimeout)
 	defer cancel()
-	sendError := s.Push.Send(ctx, message.UserID, message.Title, message.Body)
-	if sendError == nil || session.Now.Sub(message.CreatedAt) > maxPushAge {
-		return sendError
+	if err := s.Push.Send(ctx, message.UserID, message.Title, message.Body, message.ID); err != nil {
+		return fmt.Errorf("push notification %s: %w", message.ID, err)
 	}
-	retry := session.Exec("UPDATE notifications SET push_due_at = ? WHERE id = ?", session.Now.Add(pushRetryDelay), message.ID)
-	return errors.Join(sendError, retry.Error)
+	return nil
 }

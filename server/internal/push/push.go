@@ -7,7 +7,8 @@ import (
 	"github.com/google/uuid"
 )
 
-// Sender delivers a short message to a user. An error means that it was not delivered, and it is retried.
+// Sender delivers a short message to a user. A call is repeated after an error or a crash,
+// so an implementation uses notificationID as its idempotency key.
 type Sender interface {
-	Send(ctx context.Context, userID uuid.UUID, title, body string) error
+	Send(ctx context.Context, userID uuid.UUID, title, body string, notificationID uuid.UUID) error
 }

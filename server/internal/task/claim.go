@@ -24,13 +24,17 @@ const claimRowSQL = `
 // ProcessDueRows calls process, outside any transaction, for each row of tableName whose due_at has passed.
 // On success, process deletes the row or sets its due_at. Otherwise the row is due again after RetryDelay.
 func ProcessDueRows[Row any](ctx context.Context, db *database.DB, tableName string, process func(context.Context, *Row) error) error {
-	statement := fmt.Sprintf(claimRowSQL, tableName)
+	return ProcessClaimedRows(ctx, db, fmt.Sprintf(claimRowSQL, tableName), process)
+}
+
+// ProcessClaimedRows is ProcessDueRows with a claimSQL of the caller's, whose parameters are the new due time and the current time.
+func ProcessClaimedRows[Row any](ctx context.Context, db *database.DB, claimSQL string, process func(context.Context, *Row) error) error {
 	var rowErrors []error
 	for len(rowErrors) < maxFailuresPerSweep {
 		session := db.NewSession(ctx)
-		row, found, err := database.FindRow[Row](session.Raw(statement, session.Now.Add(RetryDelay), session.Now))
+		row, found, err := database.FindRow[Row](session.Raw(claimSQL, session.Now.Add(RetryDelay), session.Now))
 		if err != nil {
-			return fmt.Errorf("claim due row of %s: %w", tableName, err)
+			return errors.Join(append(rowErrors, fmt.Errorf("claim due row: %w", err))...)
 		}
 		if !found {
 			break

@@ -19,7 +19,7 @@ import (
 
 type failingPushSender struct{}
 
-func (failingPushSender) Send(context.Context, uuid.UUID, string, string) error {
+func (failingPushSender) Send(context.Context, uuid.UUID, string, string, uuid.UUID) error {
 	return errors.New("push service is unavailable")
 }
 
