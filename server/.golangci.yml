@@ -123,7 +123,7 @@ linters:
             - pkg: ulofix/server/internal/app$
         workflows:
           files:
-            - '**/internal/{engagement,chat,checkout,dispute,review,reminder,receipt,report,importer,deletion,detail,ledgeraudit,backoffice}/**'
+            - '**/internal/{engagement,chat,checkout,dispute,review,reminder,receipt,report,importer,deletion,detail,ledgeraudit,backoffice,monitoring}/**'
           deny:
             - pkg: ulofix/server/internal/httpapi$
             - pkg: ulofix/server/internal/socketapi$

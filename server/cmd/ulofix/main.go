@@ -6,6 +6,7 @@ import (
 	"log/slog"
 	"os"
 
+	redislogging "github.com/redis/go-redis/v9/logging"
 	"github.com/spf13/cobra"
 
 	"ulofix/server/internal/telemetry"
@@ -13,6 +14,8 @@ import (
 
 func main() {
 	slog.SetDefault(telemetry.NewLogger(os.Stderr))
+	// go-redis would print plain text about failures that its callers already log.
+	redislogging.Disable()
 
 	root := &cobra.Command{
 		Use:               "ulofix",

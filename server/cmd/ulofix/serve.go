@@ -17,6 +17,7 @@ import (
 	"ulofix/server/internal/app"
 	"ulofix/server/internal/config"
 	"ulofix/server/internal/database"
+	"ulofix/server/internal/monitoring"
 	"ulofix/server/internal/payment/banktransfer"
 	"ulofix/server/internal/telemetry"
 )
@@ -62,11 +63,14 @@ func runApplication(ctx context.Context, run func(context.Context, *app.App, con
 		return err
 	}
 	defer application.Close()
+	monitoring.RegisterMetrics(db, application.Sockets.CountSockets)
 
 	ctx, stop := signal.NotifyContext(ctx, os.Interrupt, syscall.SIGTERM)
 	defer stop()
 	group, ctx := errgroup.WithContext(ctx)
 	group.Go(func() error { return telemetry.ServeMetrics(ctx, settings.MetricsAddress) })
 	group.Go(func() error { return run(ctx, application, settings) })
+	<-ctx.Done()
+	slog.InfoContext(ctx, "shutting down")
 	return group.Wait()
 }

@@ -22,12 +22,19 @@ func writeError(c fiber.Ctx, err error) error {
 	return c.Status(status).JSON(body)
 }
 
+func newDatabaseUnavailableError(cause error) *apperror.Error {
+	return apperror.NewUnavailable("database_unavailable", "Ulofix is not available right now. Please try again.", cause)
+}
+
 func classifyError(err error) *apperror.Error {
 	if appError, ok := errors.AsType[*apperror.Error](err); ok {
 		return appError
 	}
 	if database.IsUnstorableText(err) {
 		return errUnstorableText
+	}
+	if database.IsUnavailable(err) {
+		return newDatabaseUnavailableError(err)
 	}
 	if fiberError, ok := errors.AsType[*fiber.Error](err); ok && fiberError.Code < fiber.StatusInternalServerError {
 		switch fiberError.Code {

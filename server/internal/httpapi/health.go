@@ -2,18 +2,22 @@ package httpapi
 
 import (
 	"context"
+	"time"
 
 	"ulofix/server/api/route"
-	"ulofix/server/internal/apperror"
 )
+
+const readinessTimeout = 5 * time.Second
 
 func (h *Handler) GetHealth(context.Context, route.GetHealthRequestObject) (route.GetHealthResponseObject, error) {
 	return route.GetHealth200JSONResponse{Status: "ok"}, nil
 }
 
 func (h *Handler) GetReadiness(ctx context.Context, _ route.GetReadinessRequestObject) (route.GetReadinessResponseObject, error) {
+	ctx, cancel := context.WithTimeout(ctx, readinessTimeout)
+	defer cancel()
 	if err := h.DB.Ping(ctx); err != nil {
-		return nil, apperror.NewUnavailable("database_unavailable", "Ulofix is not available right now. Please try again.", err)
+		return nil, newDatabaseUnavailableError(err)
 	}
 	return route.GetReadiness200JSONResponse{Status: "ok"}, nil
 }

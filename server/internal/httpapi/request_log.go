@@ -1,7 +1,9 @@
 package httpapi
 
 import (
+	"fmt"
 	"log/slog"
+	"runtime/debug"
 	"strconv"
 	"time"
 
@@ -17,6 +19,7 @@ func recordRequest(c fiber.Ctx) error {
 	startedAt := time.Now()
 	requestID := uuid.NewString()
 	c.Set(fiber.HeaderXRequestID, requestID)
+	c.SetContext(telemetry.WithRequestID(c.Context(), requestID))
 
 	var writeErr error
 	handlerErr := c.Next()
@@ -27,7 +30,6 @@ func recordRequest(c fiber.Ctx) error {
 	status, duration := c.Response().StatusCode(), time.Since(startedAt)
 	telemetry.RequestDuration.WithLabelValues(c.Method(), c.Route().Path, strconv.Itoa(status)).Observe(duration.Seconds())
 	level, attributes := slog.LevelInfo, []slog.Attr{
-		slog.String("request_id", requestID),
 		slog.String("method", c.Method()),
 		slog.String("route", c.Route().Path),
 		slog.Int("status", status),
@@ -38,4 +40,9 @@ func recordRequest(c fiber.Ctx) error {
 	}
 	slog.LogAttrs(c.Context(), level, "request", attributes...)
 	return writeErr
+}
+
+// describePanic returns the error that recordRequest logs for a recovered panic.
+func describePanic(_ fiber.Ctx, recovered any) error {
+	return fmt.Errorf("panic: %v\n%s", recovered, debug.Stack())
 }

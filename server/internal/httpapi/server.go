@@ -39,7 +39,7 @@ func NewServer(handler *Handler, settings config.HTTP) (*fiber.App, error) {
 		ProxyHeader:                  "X-Real-IP",
 		EnableIPValidation:           true,
 	})
-	server.Use(recordRequest, recoverer.New(recoverer.Config{EnableStackTrace: true}))
+	server.Use(recordRequest, setSafeHeaders, recoverer.New(recoverer.Config{PanicHandler: describePanic}))
 	if len(settings.AllowedOrigins) > 0 {
 		server.Use(cors.New(cors.Config{AllowOrigins: settings.AllowedOrigins, MaxAge: int(time.Hour.Seconds())}))
 	}

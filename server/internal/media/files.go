@@ -27,7 +27,10 @@ func (s *Service) ReadImage(mediaID uuid.UUID, variant api.MediaVariant) ([]byte
 	if errors.Is(err, fs.ErrNotExist) {
 		return nil, ErrNotFound
 	}
-	return content, err
+	if err != nil {
+		return nil, apperror.NewUnavailable("media_unavailable", "We could not load that photo. Please try again shortly.", err)
+	}
+	return content, nil
 }
 
 // ReadSignedImage is ReadImage for the holder of a signed URL.

@@ -2,16 +2,36 @@
 package telemetry
 
 import (
+	"context"
 	"io"
 	"log/slog"
 	"regexp"
 )
 
-var emailPattern = regexp.MustCompile(`[^\s<>"',;:()]+@[^\s<>"',;:()]+`)
+// emailPattern requires a domain that ends in letters, so it spares module@v1.2.3 in a stack trace.
+var emailPattern = regexp.MustCompile(`[^\s<>"',;:()]+@[^\s<>"',;:()/]+\.\pL{2,}`)
+
+type requestIDKey struct{}
 
 // NewLogger returns a logger that writes one JSON object a line to output.
 func NewLogger(output io.Writer) *slog.Logger {
-	return slog.New(slog.NewJSONHandler(output, &slog.HandlerOptions{ReplaceAttr: redactError}))
+	return slog.New(requestIDHandler{slog.NewJSONHandler(output, &slog.HandlerOptions{ReplaceAttr: redactError})})
+}
+
+// WithRequestID returns a context whose log records have requestID as their request_id.
+func WithRequestID(ctx context.Context, requestID string) context.Context {
+	return context.WithValue(ctx, requestIDKey{}, requestID)
+}
+
+type requestIDHandler struct {
+	slog.Handler
+}
+
+func (h requestIDHandler) Handle(ctx context.Context, record slog.Record) error {
+	if requestID, ok := ctx.Value(requestIDKey{}).(string); ok {
+		record.AddAttrs(slog.String("request_id", requestID))
+	}
+	return h.Handler.Handle(ctx, record)
 }
 
 // redactError masks email addresses, which SMTP servers and the mail library quote in their errors.

@@ -10,6 +10,14 @@ import (
 	"ulofix/server/internal/telemetry"
 )
 
+func TestLoggerAddsRequestIDOfContext(t *testing.T) {
+	var output strings.Builder
+
+	telemetry.NewLogger(&output).WarnContext(telemetry.WithRequestID(t.Context(), "request-1"), "payout left pending")
+
+	require.Contains(t, output.String(), `"request_id":"request-1"`)
+}
+
 func TestLoggerMasksEmailAddressInError(t *testing.T) {
 	var output strings.Builder
 

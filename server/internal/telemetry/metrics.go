@@ -4,6 +4,8 @@ import (
 	"context"
 	"errors"
 	"fmt"
+	"log/slog"
+	"net"
 	"net/http"
 	"time"
 
@@ -32,9 +34,14 @@ func ServeMetrics(ctx context.Context, address string) error {
 	if address == "" {
 		return nil
 	}
-	server := &http.Server{Addr: address, Handler: promhttp.Handler(), ReadHeaderTimeout: 5 * time.Second}
+	listener, err := net.Listen("tcp", address)
+	if err != nil {
+		return fmt.Errorf("listen on METRICS_ADDRESS: %w", err)
+	}
+	slog.InfoContext(ctx, "metrics listening", "address", listener.Addr().String())
+	server := &http.Server{Handler: promhttp.Handler(), ReadHeaderTimeout: 5 * time.Second}
 	context.AfterFunc(ctx, func() { _ = server.Close() })
-	if err := server.ListenAndServe(); !errors.Is(err, http.ErrServerClosed) {
+	if err := server.Serve(listener); !errors.Is(err, http.ErrServerClosed) {
 		return fmt.Errorf("serve metrics at METRICS_ADDRESS %s: %w", address, err)
 	}
 	return nil

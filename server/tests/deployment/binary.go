@@ -53,6 +53,8 @@ func (d *Deployment) buildCommand(arguments ...string) *exec.Cmd {
 	_, _ = os.ReadDir(sourceDirectory)
 
 	command := exec.Command(binaryPath, arguments...)
+	// The binary must need no file of the checkout.
+	command.Dir = filepath.Dir(binaryPath)
 	// Only PostgreSQL's variables, such as PGPASSWORD, are inherited.
 	command.Env = lo.Filter(os.Environ(), func(variable string, _ int) bool { return strings.HasPrefix(variable, "PG") })
 	for name, value := range d.Environment {

@@ -20,7 +20,7 @@ import (
 )
 
 const (
-	startTimeout = time.Minute
+	logTimeout   = time.Minute
 	pollInterval = 20 * time.Millisecond
 )
 
@@ -65,11 +65,17 @@ func (d *Deployment) startProcess(t testing.TB, commandName string, startedPatte
 	require.NoError(t, command.Start())
 	process := &Process{command: command, logPath: logFile.Name(), waitForExit: sync.OnceValue(command.Wait)}
 	t.Cleanup(process.Kill)
-
-	require.EventuallyWithT(t, func(collect *assert.CollectT) {
-		assert.Regexp(collect, startedPattern, process.ReadLog(collect))
-	}, startTimeout, pollInterval)
+	process.WaitForLog(t, startedPattern)
 	return process
+}
+
+// WaitForLog waits until the process has printed a match of pattern, and returns its submatches.
+func (p *Process) WaitForLog(t testing.TB, pattern *regexp.Regexp) []string {
+	t.Helper()
+	require.EventuallyWithT(t, func(collect *assert.CollectT) {
+		assert.Regexp(collect, pattern, p.ReadLog(collect))
+	}, logTimeout, pollInterval)
+	return pattern.FindStringSubmatch(p.ReadLog(t))
 }
 
 // Stop sends SIGTERM and returns an error unless the process then exits with status 0.

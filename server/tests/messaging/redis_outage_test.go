@@ -75,7 +75,7 @@ func publishAndWait(t *testing.T, broker *realtime.Broker, event realtime.Event)
 }
 
 // startIsolatedInstance returns a second instance that had reached Redis and has now lost it.
-func startIsolatedInstance(t *testing.T, server *testserver.Server) (*testserver.Server, *testserver.RedisProxy) {
+func startIsolatedInstance(t *testing.T, server *testserver.Server) (*testserver.Server, *testserver.Proxy) {
 	t.Helper()
 	instance, proxy := server.StartInstanceBehindRedisProxy(t)
 	waitForSubscriberCount(t, server, 2)
