@@ -1,5 +1,6 @@
 import { receiveMessage } from '../api/messages';
 import { invalidateResources } from '../api/queries';
+import { checkUnreadCountsChanged } from '../api/unreadCounts';
 import { addListeners } from './socket';
 
 // One command emits several events. They are collected for this long, so each query refetches once.
@@ -40,6 +41,7 @@ const RESOURCES_BY_NOTIFICATION_KIND = {
 /** Refreshes the queries that the server's events make stale. Returns a function that stops. */
 export function startLiveUpdates(socket, queryClient) {
   let staleResources = [];
+  let hasConnectionFailed = false;
   let batchTimeoutId;
   let syncTimeoutId;
 
@@ -55,8 +57,24 @@ export function startLiveUpdates(socket, queryClient) {
     staleResources = [];
   }
 
+  // At start-up, and on return to the foreground or the network, the screens have just fetched.
+  // Only an event during the handshake can be missing, and the unread counts reveal one cheaply.
+  async function recoverMissedEvents() {
+    const isStale = hasConnectionFailed;
+    hasConnectionFailed = false;
+    if (isStale || (await checkUnreadCountsChanged(queryClient))) {
+      markStale(ALL_RESOURCES);
+    }
+  }
+
   const removeListeners = addListeners(socket, {
-    connect: () => markStale(ALL_RESOURCES),
+    connect: recoverMissedEvents,
+    connect_error: () => {
+      hasConnectionFailed = true;
+    },
+    disconnect: reason => {
+      hasConnectionFailed = reason !== 'io client disconnect';
+    },
     'sync:required': () => {
       clearTimeout(syncTimeoutId);
       syncTimeoutId = setTimeout(() => markStale(ALL_RESOURCES), Math.random() * MAX_SYNC_DELAY_MS);
