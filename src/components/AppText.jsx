@@ -15,9 +15,16 @@ export function AppText({ variant = 'body', color, align, isFlexible, style, ...
   );
 }
 
+/** A wrapped amount reads as another amount, so it shrinks to fit one line instead. */
 export function Amount({ kobo, variant = 'bodyStrong', style, ...props }) {
   return (
-    <AppText variant={variant} style={[styles.amount, style]} {...props}>
+    <AppText
+      variant={variant}
+      numberOfLines={1}
+      adjustsFontSizeToFit
+      style={[styles.amount, style]}
+      {...props}
+    >
       {formatNaira(kobo)}
     </AppText>
   );

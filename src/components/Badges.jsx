@@ -32,14 +32,10 @@ export function CountBadge({ count, style }) {
   return (
     <View style={[styles.count, style]}>
       <AppText variant="badge" color="textInverse" maxFontSizeMultiplier={1.3}>
-        {formatBadgeCount(count)}
+        {count > 99 ? '99+' : count}
       </AppText>
     </View>
   );
-}
-
-export function formatBadgeCount(count) {
-  return count > 99 ? '99+' : String(count);
 }
 
 const styles = StyleSheet.create({

@@ -4,8 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useUnreadCounts } from '../api/unreadCounts';
 import { useActiveRole } from '../auth/SessionContext';
-import { Icon } from '../components';
-import { formatBadgeCount } from '../components/Badges';
+import { CountBadge, Icon } from '../components';
 import { colors, radii, typography } from '../theme';
 import { tabComponents } from './areaRoutes';
 import { HomeHeader, TabHeader } from './headers';
@@ -29,6 +28,7 @@ export function RoleTabs() {
         tabBarActiveTintColor: colors.primary,
         tabBarInactiveTintColor: colors.textSecondary,
         tabBarAllowFontScaling: false,
+        tabBarIconStyle: styles.icon,
         tabBarLabelPosition: 'below-icon',
         tabBarLabelStyle: styles.label,
         tabBarStyle: { height: TAB_BAR_HEIGHT + insets.bottom },
@@ -51,12 +51,13 @@ function buildTabOptions({ title, icon }, badgeCount) {
   return {
     title,
     tabBarAccessibilityLabel: badgeCount ? `${title}, ${badgeCount} unread` : title,
-    tabBarBadge: badgeCount ? formatBadgeCount(badgeCount) : undefined,
-    tabBarIcon: ({ focused }) => <TabIcon icon={icon} isFocused={focused} />,
+    tabBarIcon: ({ focused }) => (
+      <TabIcon icon={icon} isFocused={focused} badgeCount={badgeCount} />
+    ),
   };
 }
 
-function TabIcon({ icon, isFocused }) {
+function TabIcon({ icon, isFocused, badgeCount }) {
   return (
     <View style={[styles.icon, isFocused && styles.focusedIcon]}>
       <Icon
@@ -64,6 +65,7 @@ function TabIcon({ icon, isFocused }) {
         size={23}
         color={isFocused ? 'primary' : 'textSecondary'}
       />
+      <CountBadge count={badgeCount} style={styles.badge} />
     </View>
   );
 }
@@ -85,5 +87,7 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     borderRadius: radii.pill,
   },
+  // Anchored by its left edge, so that a longer count grows away from the icon.
+  badge: { position: 'absolute', top: -3, left: 31 },
   focusedIcon: { backgroundColor: colors.primaryTint },
 });

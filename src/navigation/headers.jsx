@@ -66,7 +66,7 @@ function HeaderBar({ left, right, hasBell, below, children }) {
     <View style={[styles.header, { paddingTop: insets.top }]}>
       <Row gap="none" style={styles.bar}>
         {left}
-        <Column gap="none" isFlexible>
+        <Column gap="none" isFlexible style={styles.title}>
           {children}
         </Column>
         {right}
@@ -97,6 +97,7 @@ const styles = StyleSheet.create({
     backgroundColor: colors.surface,
   },
   bar: { minHeight: 56, paddingLeft: spacing.lg, paddingRight: spacing.md },
+  title: { paddingRight: spacing.sm },
   back: { marginLeft: -spacing.xs, marginRight: spacing.sm },
   roleSwitcher: { paddingHorizontal: spacing.lg, paddingBottom: spacing.sm },
 });

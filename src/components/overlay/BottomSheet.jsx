@@ -35,7 +35,7 @@ export function BottomSheet({ title, onClose, footer, isScrollable = true, child
           style={[styles.sheet, !isScrollable && styles.fill, { paddingBottom: insets.bottom }]}
         >
           <Row style={styles.header}>
-            <AppText role="heading" variant="heading" isFlexible>
+            <AppText role="heading" variant="heading" numberOfLines={2} isFlexible>
               {title}
             </AppText>
             <IconButton icon="close" label="Close" variant="plain" onPress={onClose} />
