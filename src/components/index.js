@@ -24,13 +24,21 @@ export { Touchable } from './Touchable';
 export { TransferSummary } from './TransferSummary';
 export { Wordmark } from './Wordmark';
 
-export { ChipsField, ChoiceListField, SegmentedField, SwitchField } from './form/ChoiceFields';
+export {
+  CheckboxField,
+  ChipsField,
+  ChoiceListField,
+  SegmentedField,
+  SwitchField,
+} from './form/ChoiceFields';
 export { DateField, TimeField } from './form/DateTimeFields';
 export { FieldFrame } from './form/FieldFrame';
 export { FormScreen } from './form/FormScreen';
 export { FormSheet } from './form/FormSheet';
 export { Input, PickerBox } from './form/Input';
+export { PickerField } from './form/PickerField';
 export { ReasonSheet } from './form/ReasonSheet';
+export { DISCARD_DRAFT_CONFIRMATION, RestoredDraftNotice } from './form/RestoredDraftNotice';
 export { Select, SelectField } from './form/SelectField';
 export { SubmitButton } from './form/SubmitButton';
 export {
@@ -63,4 +71,4 @@ export { PagedList } from './screen/PagedList';
 export { QueryContent, QueryGate, QueryScreen } from './screen/QueryScreen';
 export { Screen } from './screen/Screen';
 export { ShowMoreButton } from './screen/ShowMoreButton';
-export { EmptyState, QueryFallback, Skeleton } from './screen/StateViews';
+export { EmptyState, getVisibleData, QueryFallback, Skeleton } from './screen/StateViews';

@@ -6,18 +6,27 @@ import { pressButton } from './interactions';
 import { renderScreen } from './renderScreen';
 
 /** Renders shared form `fields` in a form that posts to `/form`. `submitForm` returns the body. */
-export async function renderForm(fields, { schema, defaultValues, response = null, responses }) {
+export async function renderForm(fields, options) {
+  const { schema, defaultValues, autosaveKey, platform, response = null, responses } = options;
   function TestForm() {
     const form = useZodForm(schema, defaultValues);
     const mutation = useApiMutation({ request: (api, body) => api.post('/form', { body }) });
     return (
-      <FormScreen form={form} submitLabel="Save" onSubmit={mutation.mutateAsync}>
+      <FormScreen
+        form={form}
+        autosaveKey={autosaveKey}
+        submitLabel="Save"
+        onSubmit={(values, { draftId }) =>
+          mutation.mutateAsync(autosaveKey ? { id: draftId, ...values } : values)
+        }
+      >
         {fields}
       </FormScreen>
     );
   }
 
   const view = await renderScreen(TestForm, {
+    platform,
     responses: { 'POST /form': response, ...responses },
   });
 

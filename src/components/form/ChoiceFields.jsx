@@ -90,6 +90,20 @@ export function SegmentedField({ name, label, options, ...frameProps }) {
   );
 }
 
+export function CheckboxField({ name, label, hint }) {
+  const { field, fieldState } = useController({ name });
+  return (
+    <FieldFrame error={fieldState.error} focusRef={field.ref}>
+      <ChoiceRow
+        title={label}
+        subtitle={hint}
+        isSelected={field.value}
+        onPress={() => field.onChange(!field.value)}
+      />
+    </FieldFrame>
+  );
+}
+
 export function SwitchField({ name, label, hint, isDisabled }) {
   const { field, fieldState } = useController({ name });
   const control = (

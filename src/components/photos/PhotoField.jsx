@@ -8,6 +8,11 @@ import { createId } from '../../utils/createId';
 import { FieldFrame } from '../form/FieldFrame';
 import { PhotoPicker } from './PhotoPicker';
 
+const INTERRUPTED_UPLOAD = {
+  status: 'failed',
+  error: { message: 'The upload stopped. Retry or remove the photo.' },
+};
+
 /** Returns the entry of a `PhotoField` for `Media` that the server already has. */
 export function toPhotoValue(media) {
   return { key: media.id, uri: media.thumbnail_url, status: 'uploaded', mediaId: media.id };
@@ -49,7 +54,12 @@ export function PhotoField({ name, label, hint, maxCount = 1, purpose }) {
     field.onChange(getValues(name).filter(photo => photo.key !== key));
   }
 
-  const photos = field.value.map(photo => ({ ...photo, progress: progressByKey[photo.key] }));
+  const photos = field.value.map(photo => {
+    const progress = progressByKey[photo.key];
+    // A restored form can hold an upload that this instance of the field never started.
+    const isInterrupted = photo.status === 'uploading' && progress === undefined;
+    return isInterrupted ? { ...photo, ...INTERRUPTED_UPLOAD } : { ...photo, progress };
+  });
   const uploadError = photos.find(photo => photo.status === 'failed')?.error;
   return (
     <FieldFrame

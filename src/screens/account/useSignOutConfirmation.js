@@ -1,11 +1,12 @@
 import { useSession } from '../../auth/SessionContext';
 import { useConfirmation } from '../../components';
 import { useDiscardDrafts } from '../../offline/DraftsContext';
+import { listFormDrafts } from '../../storage/formDrafts';
 import { formatCount } from '../../utils/text';
 
 /** Returns a function that asks before signing out, and warns when that would delete drafts. */
 export function useSignOutConfirmation() {
-  const { signOut } = useSession();
+  const { signOut, userStorage } = useSession();
   const { draftCount, discardAllDrafts } = useDiscardDrafts();
   const confirm = useConfirmation();
 
@@ -17,7 +18,7 @@ export function useSignOutConfirmation() {
   return () =>
     confirm({
       title: 'Sign out?',
-      ...describeSignOut(draftCount),
+      ...describeSignOut(draftCount + listFormDrafts(userStorage).length),
       onConfirm: discardDraftsAndSignOut,
     });
 }

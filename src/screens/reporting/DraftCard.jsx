@@ -5,6 +5,7 @@ import {
   Button,
   Card,
   Column,
+  DISCARD_DRAFT_CONFIRMATION,
   IconButton,
   Row,
   StatusPill,
@@ -16,7 +17,7 @@ import { useDraftServices } from '../../offline/DraftsContext';
 import { usePlatform } from '../../platform/PlatformContext';
 import { formatRelativeTime } from '../../utils/dates';
 import { formatCount, joinParts } from '../../utils/text';
-import { describeDraftStatus, DISCARD_DRAFT_CONFIRMATION } from './describeDraft';
+import { describeDraftStatus } from './describeDraft';
 
 const KINDS = {
   report: { label: 'Issue report', routeName: 'ReportIssue' },

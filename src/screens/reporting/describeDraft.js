@@ -1,11 +1,3 @@
-export const DISCARD_DRAFT_CONFIRMATION = {
-  title: 'Discard this draft?',
-  message: 'Its text and photos will be removed from Ulofix on this phone.',
-  confirmLabel: 'Yes, discard',
-  cancelLabel: 'Keep it',
-  isDestructive: true,
-};
-
 /** Returns the `StatusPill` props of a draft, with a `message` that says what happens next. */
 export function describeDraftStatus(draft, isOnline) {
   if (draft.status === 'editing') {
