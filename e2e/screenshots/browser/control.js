@@ -27,7 +27,9 @@ export async function waitForStableMarkup() {
   let previousMarkup;
   let stableFrameCount = 0;
   while (stableFrameCount < REQUIRED_STABLE_FRAME_COUNT) {
-    await new Promise(resolve => requestIdleCallback(() => requestAnimationFrame(resolve)));
+    // A spinner can keep a busy machine from ever being idle.
+    await new Promise(resolve => requestIdleCallback(resolve, { timeout: 200 }));
+    await new Promise(resolve => requestAnimationFrame(resolve));
     const eagerImages = [...document.images].filter(image => image.loading !== 'lazy');
     await Promise.allSettled([document.fonts.ready, ...eagerImages.map(image => image.decode())]);
     const markup = document.body.innerHTML;
