@@ -16,6 +16,13 @@ const PLURALS_BY_UNIT = new Map([
   ['set', 'sets'],
   ['trip', 'trips'],
   ['kg', 'kg'],
+  ['box', 'boxes'],
+  ['tin', 'tins'],
+  ['drum', 'drums'],
+  ['gallon', 'gallons'],
+  ['square metre', 'square metres'],
+  ['yard', 'yards'],
+  ['foot', 'feet'],
 ]);
 
 export const COMMON_UNITS = [...PLURALS_BY_UNIT.keys()];

@@ -37,7 +37,7 @@ func (s *Service) CreateItem(ctx context.Context, supplierID uuid.UUID, input ap
 		ID:         database.ResolveID(input.ID),
 		SupplierID: supplierID,
 		Name:       strings.TrimSpace(input.Name),
-		Unit:       strings.TrimSpace(input.Unit),
+		Unit:       NormalizeUnit(input.Unit),
 		PriceKobo:  input.PriceKobo,
 		Stock:      input.Stock,
 		PhotoID:    input.PhotoID,
@@ -94,7 +94,7 @@ func (s *Service) UpdateItem(ctx context.Context, supplierID, itemID uuid.UUID, 
 
 func (i *Item) applyChanges(input api.UpdateCatalogItemRequest) {
 	i.Name = strings.TrimSpace(lo.FromPtrOr(input.Name, i.Name))
-	i.Unit = strings.TrimSpace(lo.FromPtrOr(input.Unit, i.Unit))
+	i.Unit = NormalizeUnit(lo.FromPtrOr(input.Unit, i.Unit))
 	i.PriceKobo = lo.FromPtrOr(input.PriceKobo, i.PriceKobo)
 	i.Stock = lo.FromPtrOr(input.Stock, i.Stock)
 	if input.PhotoID != nil || lo.FromPtr(input.RemovePhoto) {

@@ -11,6 +11,7 @@ import (
 
 	"ulofix/server/api"
 	"ulofix/server/internal/apperror"
+	"ulofix/server/internal/catalog"
 	"ulofix/server/internal/database"
 	"ulofix/server/internal/property"
 	"ulofix/server/internal/task"
@@ -34,7 +35,7 @@ func (s *Service) CreateRequest(ctx context.Context, buyerID uuid.UUID, input ap
 
 func buildRequest(buyerID uuid.UUID, input api.CreateMaterialRequestRequest) (*Request, error) {
 	items := lo.Map(input.Items, func(item api.MaterialItemInput, _ int) api.MaterialItemInput {
-		return api.MaterialItemInput{Name: strings.TrimSpace(item.Name), Qty: item.Qty, Unit: strings.TrimSpace(item.Unit)}
+		return api.MaterialItemInput{Name: strings.TrimSpace(item.Name), Qty: item.Qty, Unit: catalog.NormalizeUnit(item.Unit)}
 	})
 	request := &Request{
 		ID:               database.ResolveID(input.ID),

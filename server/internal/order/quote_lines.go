@@ -66,9 +66,11 @@ func priceLines(inputs []api.SupplierQuoteItemInput, catalogItems map[uuid.UUID]
 func coversRequest(lines []api.SupplierQuoteItem, requestedItems []api.MaterialItemInput) bool {
 	return len(lines) == len(requestedItems) && lo.EveryBy(lines, func(line api.SupplierQuoteItem) bool {
 		requested := requestedItems[line.RequestItemIndex]
-		return line.InStock && line.Qty >= requested.Qty && normalizeUnit(line.Unit) == normalizeUnit(requested.Unit)
+		return line.InStock && line.Qty >= requested.Qty && isSameUnit(line.Unit, requested.Unit)
 	})
 }
 
-// normalizeUnit makes "Bags" equal to "bag".
-func normalizeUnit(unit string) string { return strings.TrimSuffix(strings.ToLower(unit), "s") }
+// isSameUnit ignores case and a plural "s", which an uncommon unit keeps when it is stored.
+func isSameUnit(unit, otherUnit string) bool {
+	return strings.TrimSuffix(strings.ToLower(unit), "s") == strings.TrimSuffix(strings.ToLower(otherUnit), "s")
+}

@@ -89,6 +89,21 @@ func TestQuoteIsCompleteOnlyInTheRequestedUnit(t *testing.T) {
 	}
 }
 
+func TestQuoteIsCompleteWhenBuyerAndSupplierSpellUnitDifferently(t *testing.T) {
+	t.Parallel()
+	server := testserver.New(t)
+	supplier := server.CreateSupplier(t)
+	elbow := supplier.CreateCatalogItem(t, "PVC elbow", 5)
+	updateItem(t, supplier, elbow.ID, api.UpdateCatalogItemRequest{Unit: new("Nos")}).RequireSuccess(t)
+	request := testserver.BuildMaterialRequest(5)
+	request.Items[0].Unit = "pcs"
+	server.CreateUser(t, api.RoleClient).RequestMaterials(t, request)
+
+	response := supplier.SendSupplierQuote(t, *request.ID, testserver.BuildSupplierQuote(elbow, 5))
+
+	require.True(t, testserver.DecodeBody[api.SupplierQuote](t, response).IsComplete)
+}
+
 func TestLinesOfOneItemShareItsStock(t *testing.T) {
 	t.Parallel()
 	server := testserver.New(t)
