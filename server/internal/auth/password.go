@@ -40,7 +40,7 @@ func SimulatePasswordMatch(cost int) {
 
 func validatePassword(password string) error {
 	if utf8.RuneCountInString(password) < minPasswordCharacters {
-		return apperror.NewInvalidField("invalid_password", "password", "Use at least 8 characters.")
+		return apperror.NewInvalidField("invalid_password", "password", "Choose a password of at least 8 characters.")
 	}
 	if len(password) > maxPasswordBytes {
 		return apperror.NewInvalidField("invalid_password", "password", "That password is too long. Choose a shorter one.")

@@ -4,7 +4,6 @@ import (
 	"encoding/json"
 	"fmt"
 
-	"github.com/getkin/kin-openapi/openapi3"
 	"github.com/samber/lo"
 
 	"ulofix/server/api"
@@ -12,18 +11,17 @@ import (
 
 // DecodeValue validates parsed JSON against the schema schemaName of openapi.yaml and converts it
 // to Body. It gives a socket event the rules and the messages of the matching HTTP request.
-func DecodeValue[Body any](schemaName string, value any) (Body, error) {
+func DecodeValue[Body any](schemaName string, fields map[string]any) (Body, error) {
 	var body Body
 	definition, err := api.LoadDefinition()
 	if err != nil {
 		return body, fmt.Errorf("load schema %s: %w", schemaName, err)
 	}
-	schema := definition.Components.Schemas[schemaName].Value
-	if err := describeViolations(schema.VisitJSON(value, openapi3.MultiErrors()), "body"); err != nil {
+	encoded, err := encodeValidFields(definition.Components.Schemas[schemaName].Value, fields)
+	if err != nil {
 		return body, err
 	}
-	encoded, err := json.Marshal(value)
-	if err != nil || json.Unmarshal(encoded, &body) != nil {
+	if json.Unmarshal(encoded, &body) != nil {
 		return body, errMalformedRequest
 	}
 	return body, nil

@@ -1,20 +1,20 @@
 package httpapi
 
 import (
+	"bytes"
 	"encoding/json"
-	"errors"
-	"fmt"
-	"strings"
 
 	"github.com/getkin/kin-openapi/openapi3"
 	"github.com/gofiber/fiber/v3"
+	"github.com/google/uuid"
 	"github.com/samber/lo"
-
-	"ulofix/server/internal/apperror"
 )
 
 // maxJSONBodyBytes fits the largest valid body, a list of 5,000 property ids.
 const maxJSONBodyBytes = 256 << 10
+
+// nilUUIDText is a well-formed id that no record has.
+var nilUUIDText = uuid.Nil.String()
 
 func validateRequest(c fiber.Ctx, target operation) error {
 	for _, parameter := range target.parameters {
@@ -38,6 +38,10 @@ func validateParameter(c fiber.Ctx, parameter *openapi3.Parameter) error {
 		text = c.Query(parameter.Name)
 	}
 
+	if parameter.In == openapi3.ParameterInPath && text == nilUUIDText {
+		return errRouteNotFound
+	}
+
 	schema := parameter.Schema.Value
 	var value any = text
 	if !schema.Type.Is(openapi3.TypeString) && json.Unmarshal([]byte(text), &value) != nil {
@@ -51,66 +55,35 @@ func validateBody(c fiber.Ctx, schema *openapi3.Schema) error {
 	if len(body) > maxJSONBodyBytes {
 		return errRequestTooLarge
 	}
-	var value any
-	if json.Unmarshal(body, &value) != nil {
+	var fields map[string]any
+	decoder := json.NewDecoder(bytes.NewReader(body))
+	// Amounts and quantities must not pass through a float.
+	decoder.UseNumber()
+	if decoder.Decode(&fields) != nil || decoder.More() {
 		return errMalformedRequest
 	}
-	// Fiber chooses its decoder by content type, and the handler must get what was validated.
+	validated, err := encodeValidFields(schema, fields)
+	if err != nil {
+		return err
+	}
+	// The handler must get exactly what was validated: no earlier value of a repeated key, and no other decoder.
+	c.Request().SetBodyRaw(validated)
 	c.Request().Header.SetContentType(fiber.MIMEApplicationJSON)
-	return describeViolations(schema.VisitJSON(value, openapi3.MultiErrors()), "body")
-}
-
-// describeViolations turns a schema error into field messages. rootField names a value with no path.
-func describeViolations(err error, rootField string) error {
-	if err == nil {
-		return nil
-	}
-	invalidError := apperror.NewInvalid("invalid_input", "Some details need correcting. Check them and try again.")
-	invalidError.Fields = map[string]string{}
-	violations := flattenViolations(err)
-	for _, violation := range violations {
-		field := lo.CoalesceOrEmpty(strings.Join(violation.JSONPointer(), "."), rootField)
-		invalidError.Fields[field] = describeViolation(violation)
-	}
-	if len(violations) == 1 {
-		invalidError.Message = describeViolation(violations[0])
-	}
-	return invalidError
-}
-
-func flattenViolations(err error) []*openapi3.SchemaError {
-	if nestedErrors, ok := errors.AsType[openapi3.MultiError](err); ok {
-		return lo.FlatMap(nestedErrors, func(nested error, _ int) []*openapi3.SchemaError { return flattenViolations(nested) })
-	}
-	if violation, ok := errors.AsType[*openapi3.SchemaError](err); ok {
-		return []*openapi3.SchemaError{violation}
-	}
+	c.Request().Header.Del(fiber.HeaderContentEncoding)
 	return nil
 }
 
-func describeViolation(violation *openapi3.SchemaError) string {
-	schema := violation.Schema
-	if message, ok := schema.Extensions["x-error-message"].(string); ok {
-		return message
+// encodeValidFields validates fields against schema and returns them as JSON. A null field counts as absent.
+func encodeValidFields(schema *openapi3.Schema, fields map[string]any) ([]byte, error) {
+	fields = lo.OmitBy(fields, func(_ string, value any) bool { return value == nil })
+	for name, property := range schema.Properties {
+		// One element past the limit is enough for the refusal, and validating the rest would delay it.
+		if elements, isArray := fields[name].([]any); isArray && property.Value.MaxItems != nil {
+			fields[name] = lo.Slice(elements, 0, int(*property.Value.MaxItems)+1)
+		}
 	}
-	switch keyword := violation.SchemaField; {
-	case keyword == "required", keyword == "pattern", keyword == "minLength" && schema.MinLength == 1:
-		return "This is required."
-	case keyword == "minLength":
-		return fmt.Sprintf("Use at least %d characters.", schema.MinLength)
-	case keyword == "maxLength":
-		return fmt.Sprintf("Use at most %d characters.", *schema.MaxLength)
-	case keyword == "minimum":
-		return fmt.Sprintf("Enter %.0f or more.", *schema.Min)
-	case keyword == "maximum":
-		return fmt.Sprintf("Enter %.0f or less.", *schema.Max)
-	case keyword == "minItems":
-		return fmt.Sprintf("Add at least %d.", schema.MinItems)
-	case keyword == "maxItems":
-		return fmt.Sprintf("Add at most %d.", *schema.MaxItems)
-	case keyword == "enum":
-		return "Choose one of the options."
-	default:
-		return "This is not valid."
+	if err := describeViolations(schema.VisitJSON(fields, openapi3.MultiErrors()), "request"); err != nil {
+		return nil, err
 	}
+	return json.Marshal(fields)
 }

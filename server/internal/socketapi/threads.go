@@ -12,7 +12,7 @@ import (
 	"ulofix/server/internal/httpapi"
 )
 
-var errInvalidThreadID = apperror.NewInvalidField("invalid_input", "thread_id", "This is not valid.")
+var errInvalidThreadID = apperror.NewInvalidField("invalid_input", "thread_id", "We could not tell which chat this is for.")
 
 // threadRequest is an event's payload, split as an HTTP request is into its path and its body.
 type threadRequest struct {

@@ -91,3 +91,28 @@ func TestValidationRejectsOversizedJSONBody(t *testing.T) {
 
 	require.Equal(t, http.StatusRequestEntityTooLarge, response.Status)
 }
+
+func TestValidationMessageNamesItsField(t *testing.T) {
+	t.Parallel()
+	artisan := testserver.New(t).CreateUser(t, api.RoleArtisan)
+
+	response := artisan.Put(t, "/me/professional-profiles/artisan", api.SaveProfessionalProfileRequest{RadiusKm: 51})
+
+	require.Equal(t, "Radius: Enter 50 or less.", response.Error.Message)
+}
+
+func TestNullOptionalFieldCountsAsAbsent(t *testing.T) {
+	t.Parallel()
+	client := testserver.New(t).CreateUser(t, api.RoleClient)
+
+	updated := testserver.DecodeBody[api.User](t, client.Patch(t, "/me", map[string]any{"name": nil}))
+
+	require.Equal(t, client.Name, updated.Name)
+}
+
+func TestNilUUIDInPathIsNotFound(t *testing.T) {
+	t.Parallel()
+	client := testserver.New(t).CreateUser(t, api.RoleClient)
+
+	require.Equal(t, http.StatusNotFound, client.Get(t, "/jobs/"+uuid.Nil.String()).Status)
+}
