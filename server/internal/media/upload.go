@@ -2,6 +2,7 @@ package media
 
 import (
 	"context"
+	"errors"
 	"fmt"
 	"time"
 
@@ -20,7 +21,7 @@ const MaxUploadBytes = 15 << 20
 // and a retry would cost its user the data again.
 const uploadTimeout = time.Minute
 
-var errInvalidPurpose = apperror.NewInvalidField("invalid_input", "purpose", "Choose one of the options.")
+var errInvalidPurpose = apperror.NewInvalidField("invalid_input", "purpose", "Say whether this is a photo or an ID document.")
 
 var uploadLimit = ratelimit.Limit{
 	Name:          "media_upload",
@@ -52,7 +53,9 @@ func (s *Service) UploadMedia(ctx context.Context, ownerID uuid.UUID, purpose ap
 		return api.Media{}, fmt.Errorf("create media of user %s: %w", ownerID, err)
 	}
 	if err := s.writeFiles(mediaID, contentByVariant); err != nil {
-		return api.Media{}, apperror.NewUnavailable("media_unavailable", "We could not save your photo. Please try again shortly.", err)
+		// The app retries by itself, so a disk outage would otherwise use up the day's uploads.
+		cause := errors.Join(err, uploadLimit.UndoAttempt(session, ownerID.String()))
+		return api.Media{}, apperror.NewUnavailable("media_unavailable", "We could not save your photo. Please try again shortly.", cause)
 	}
 	return s.Signer.SignMedia(mediaID), nil
 }
