@@ -6,6 +6,7 @@ import (
 	"slices"
 
 	"github.com/google/uuid"
+	"gorm.io/gorm"
 
 	"ulofix/server/api"
 	"ulofix/server/internal/database"
@@ -56,14 +57,21 @@ func (s *Service) CancelJob(ctx context.Context, userID, jobID uuid.UUID) error 
 // CancelUnfundedJobs cancels every job of requesterID that is not funded,
 // except on properties to which they have lost access.
 func CancelUnfundedJobs(tx *database.Session, requesterID uuid.UUID) error {
-	var jobIDs []uuid.UUID
-	err := tx.Model(&Job{}).
+	query := tx.
 		Where("requester_id = ? AND status IN ?", requesterID, unfundedStatuses).
-		Where("(occupant_id = @user_id OR "+hasPropertyAccessSQL+")", map[string]any{"user_id": requesterID}).
-		Order("id").
-		Pluck("id", &jobIDs).Error
-	if err != nil {
-		return fmt.Errorf("list unfunded jobs of user %s: %w", requesterID, err)
+		Where("(occupant_id = @user_id OR "+hasPropertyAccessSQL+")", map[string]any{"user_id": requesterID})
+	return cancelSelectedJobs(tx, query, requesterID)
+}
+
+// CancelUnfundedPropertyJobs cancels, as actorID, every job on propertyIDs that is not funded.
+func CancelUnfundedPropertyJobs(tx *database.Session, actorID uuid.UUID, propertyIDs database.UUIDArray) error {
+	return cancelSelectedJobs(tx, tx.Where("property_id = ANY(?) AND status IN ?", propertyIDs, unfundedStatuses), actorID)
+}
+
+func cancelSelectedJobs(tx *database.Session, query *gorm.DB, actorID uuid.UUID) error {
+	var jobIDs []uuid.UUID
+	if err := query.Model(&Job{}).Order("id").Pluck("id", &jobIDs).Error; err != nil {
+		return fmt.Errorf("list unfunded jobs to cancel as user %s: %w", actorID, err)
 	}
 	for _, jobID := range jobIDs {
 		locked, err := LockJob(tx, jobID)
@@ -73,7 +81,7 @@ func CancelUnfundedJobs(tx *database.Session, requesterID uuid.UUID) error {
 		if !slices.Contains(unfundedStatuses, locked.Status) {
 			continue
 		}
-		if err := locked.cancelUnfunded(tx, requesterID); err != nil {
+		if err := locked.cancelUnfunded(tx, actorID); err != nil {
 			return err
 		}
 	}

@@ -152,3 +152,63 @@ func TestErasureKeepsLedgerBalanced(t *testing.T) {
 
 	server.RequireLedgerAuditPasses(t)
 }
+
+func TestErasureRemovesAddressOfSavedHomeFromItsMaterialRequests(t *testing.T) {
+	t.Parallel()
+	server := testserver.New(t)
+	homeowner := server.CreateUser(t, api.RoleClient)
+	home := server.CreateProperty(t, homeowner)
+	job := homeowner.ReportJob(t, testserver.JobOptions{PropertyID: &home.ID})
+	server.CreateQuotedRequest(t, testserver.RequestOptions{Buyer: homeowner, JobID: &job.ID})
+
+	eraseAccount(t, server, homeowner)
+
+	require.Empty(t, listTablesContaining(t, server, home.Address))
+}
+
+func TestErasureRemovesPhoneTypedInQuoteRejection(t *testing.T) {
+	t.Parallel()
+	server := testserver.New(t)
+	job := server.CreateQuotedJob(t, testserver.JobOptions{})
+	job.Client.PostQuoteAction(t, job.Quote.ID, api.QuoteActionReject, api.ReasonRequest{Reason: "Call " + job.Client.Phone}).RequireSuccess(t)
+
+	eraseAccount(t, server, job.Client)
+
+	require.Empty(t, listTablesContaining(t, server, job.Client.Phone))
+}
+
+func TestErasureRemovesJobTitleFromDisputeNotifications(t *testing.T) {
+	t.Parallel()
+	server := testserver.New(t)
+	client := server.CreateUser(t, api.RoleClient)
+	job := server.CreateFundedJob(t, testserver.JobOptions{Client: client, Title: "Sink for " + client.Name})
+	dispute := testserver.DecodeBody[api.Dispute](t, client.RaiseDispute(t, job.Escrow.ID))
+	server.SignInAdmin(t).Post(t, fmt.Sprintf("/admin/disputes/%s/resolve", dispute.ID), api.ResolveDisputeRequest{Note: "The work is sound."}).RequireSuccess(t)
+
+	eraseAccount(t, server, client)
+
+	require.Empty(t, listTablesContaining(t, server, client.Name))
+}
+
+func TestErasureRemovesTenantsNameFromRentNotes(t *testing.T) {
+	t.Parallel()
+	server := testserver.New(t)
+	tenancy := server.CreateTenancy(t)
+	payment := api.CreateRentPaymentRequest{ID: uuid.New(), AmountKobo: 100, PaidOn: tenancy.Lease.StartDate, Note: new("Transfer from " + tenancy.Tenant.Name)}
+	tenancy.Landlord.Post(t, fmt.Sprintf("/leases/%s/rent-payments", tenancy.Lease.ID), payment).RequireSuccess(t)
+
+	eraseAccount(t, server, tenancy.Tenant)
+
+	require.Empty(t, listTablesContaining(t, server, tenancy.Tenant.Name))
+}
+
+func TestErasureOfLandlordCancelsIssueThatNobodyCanApprove(t *testing.T) {
+	t.Parallel()
+	server := testserver.New(t)
+	tenancy := server.CreateTenancy(t)
+	issue := tenancy.Tenant.ReportJob(t, testserver.BuildTenantJobOptions(tenancy))
+
+	eraseAccount(t, server, tenancy.Landlord)
+
+	require.Equal(t, api.JobStatusCancelled, tenancy.Tenant.GetJob(t, issue.ID).Status)
+}
