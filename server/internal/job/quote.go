@@ -93,7 +93,8 @@ func withdrawSentQuote(tx *database.Session, jobID, artisanID uuid.UUID) error {
 	return locked.recordWithdrawal(tx, quote)
 }
 
-// expireQuotes expires the sent quotes of jobID that are past their validity and not being paid.
+// expireQuotes expires the sent quotes of jobID that can no longer be accepted and are not being paid:
+// those past their validity, and those that would pay a supplier whose own quote has ended.
 func expireQuotes(tx *database.Session, jobID uuid.UUID) error {
 	locked, err := LockJob(tx, jobID)
 	if err != nil {
@@ -117,9 +118,11 @@ func expireQuotes(tx *database.Session, jobID uuid.UUID) error {
 }
 
 func selectLapsedQuotes(session *database.Session) *gorm.DB {
-	return session.Model(&Quote{}).Where(`status = 'sent' AND valid_until < ? AND NOT EXISTS (
-		SELECT FROM checkouts
-		WHERE parent_id = quotes.job_id AND source_id = quotes.id AND checkouts.status = 'open' AND expires_at > ?)`,
+	return session.Model(&Quote{}).Where(`status = 'sent'
+		AND (valid_until < ? OR pay_supplier AND (SELECT status FROM supplier_quotes WHERE id = supplier_quote_id) <> 'sent')
+		AND NOT EXISTS (
+			SELECT FROM checkouts
+			WHERE parent_id = quotes.job_id AND source_id = quotes.id AND checkouts.status = 'open' AND expires_at > ?)`,
 		session.GetToday(), session.Now)
 }
 

@@ -212,3 +212,14 @@ func TestJobQuoteCannotBeAcceptedAfterSupplierWithdraws(t *testing.T) {
 
 	require.Equal(t, "supplier_quote_unavailable", response.Error.Code)
 }
+
+func TestJobQuoteExpiresAfterItsSupplierWithdraws(t *testing.T) {
+	t.Parallel()
+	server := testserver.New(t)
+	quoted := quoteWithSupplier(t, server, testserver.JobOptions{})
+	withdrawQuote(t, quoted.Purchase).RequireSuccess(t)
+
+	server.RunTasks(t)
+
+	require.Equal(t, api.QuoteStatusExpired, quoted.payer.GetJob(t, quoted.jobQuote.JobID).Quotes[0].Status)
+}
