@@ -95,11 +95,17 @@ test('a long queue loads its next page', async ({ api, openBackOffice }) => {
   await expect(getRow(page, narration)).toHaveCount(21);
 });
 
+async function claimPayout(page) {
+  await getButton(page, 'Claim').click();
+  await getButton(page, 'Claim payout').click();
+}
+
 test('a payout marked paid completes the withdrawal', async ({ api, openBackOffice }) => {
   const { artisan, withdrawal } = await createPendingPayout(api);
   const page = await openBackOffice(`/payouts?search=${withdrawal.id}`);
   await expectNoViolations(page);
 
+  await claimPayout(page);
   await getButton(page, 'Mark paid').click();
   await getField(page, 'Bank transaction ID').fill('NIP0002');
   await getButton(page, 'Confirm payout').click();
@@ -115,6 +121,7 @@ test('a payout marked failed restores the balance', async ({ api, openBackOffice
   const { artisan, withdrawal } = await createPendingPayout(api);
   const page = await openBackOffice(`/payouts?search=${withdrawal.id}`);
 
+  await claimPayout(page);
   await getButton(page, 'Mark failed').click();
   await getField(page, 'Reason').fill('The account name does not match.');
   await getButton(page, 'Return ₦3,000.00').click();

@@ -1,2 +1,3 @@
 DROP TABLE outgoing_emails, attempt_counters;
-DROP FUNCTION reject_modification, distance_km;
+DROP FUNCTION reject_modification, matching_distance_km, distance_km;
+DROP EXTENSION pg_trgm, btree_gist;

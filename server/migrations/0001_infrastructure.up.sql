@@ -9,6 +9,12 @@ LANGUAGE sql IMMUTABLE PARALLEL SAFE AS $$
         + cos(radians(lat1)) * cos(radians(lat2)) * sin(radians(lng2 - lng1) / 2) ^ 2)))
 $$;
 
+-- The distance from a professional's base to work, whose point is first rounded to two decimals if is_rounded.
+CREATE FUNCTION matching_distance_km(base_lat float8, base_lng float8, lat float8, lng float8, is_rounded boolean) RETURNS float8
+LANGUAGE sql IMMUTABLE PARALLEL SAFE
+RETURN CASE WHEN is_rounded THEN distance_km(base_lat, base_lng, floor(lat * 100 + 0.5) / 100, floor(lng * 100 + 0.5) / 100)
+    ELSE distance_km(base_lat, base_lng, lat, lng) END;
+
 CREATE FUNCTION reject_modification() RETURNS trigger LANGUAGE plpgsql AS $$
 BEGIN
     RAISE EXCEPTION 'table % is append-only', TG_TABLE_NAME;

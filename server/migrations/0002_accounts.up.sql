@@ -85,6 +85,7 @@ CREATE TABLE professional_profiles (
     lng float8 NOT NULL,
     area_name text NOT NULL,
     radius_km integer NOT NULL CHECK (radius_km BETWEEN 1 AND 50),
+    area_changed_at timestamptz,
     verification text NOT NULL CHECK (verification IN ('pending', 'verified', 'rejected')),
     rejection_reason text,
     document_ids uuid[] NOT NULL,

@@ -38,6 +38,9 @@ CREATE TABLE bank_payouts (
     account_number text NOT NULL,
     account_name text NOT NULL,
     status text NOT NULL CHECK (status IN ('pending', 'paid', 'failed')),
+    -- The one admin who may send it.
+    claimed_by_id uuid REFERENCES admins,
+    claimed_at timestamptz CHECK ((claimed_at IS NULL) = (claimed_by_id IS NULL)),
     bank_transaction_id text,
     failure_reason text,
     -- True from the decision until the wallet has been told of it.

@@ -1,4 +1,4 @@
-import { useAdminList, useDecision } from './queries';
+import { useAdminList, useDecision, useDeletion } from './queries';
 
 /** @typedef {import('./schema').components['schemas']} Schemas */
 
@@ -22,6 +22,14 @@ export function useVoidCredit(id) {
 /** @returns {import('@tanstack/react-query').UseInfiniteQueryResult<Schemas['BankPayout'][]>} */
 export function usePayouts(query) {
   return useAdminList('/admin/payouts', { query });
+}
+
+export function useClaimPayout(id) {
+  return useDecision('/admin/payouts/{id}/claim', { id });
+}
+
+export function useReleasePayoutClaim(id) {
+  return useDeletion('/admin/payouts/{id}/claim', { id });
 }
 
 export function useMarkPayoutPaid(id) {

@@ -12,9 +12,13 @@ export function useAdminList(url, { path, query }) {
 }
 
 /** The mutation's variables are the request body. */
-export function useDecision(url, path) {
+export function useDecision(url, path, query) {
   return useApiMutation({
-    request: (api, body) => api.post(url, { path, body }),
+    request: (api, body) => api.post(url, { path, query, body }),
     invalidates: [RESOURCE],
   });
+}
+
+export function useDeletion(url, path) {
+  return useApiMutation({ request: api => api.delete(url, { path }), invalidates: [RESOURCE] });
 }

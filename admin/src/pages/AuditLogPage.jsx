@@ -13,6 +13,8 @@ const SUBJECT_PATHS = {
   record_bank_credit: '/bank-credits?status=all&search=',
   match_bank_credit: '/bank-credits?status=all&search=',
   void_bank_credit: '/bank-credits?status=all&search=',
+  claim_payout: '/payouts?search=',
+  release_payout_claim: '/payouts?search=',
   mark_payout_paid: '/payouts?status=paid&search=',
   mark_payout_failed: '/payouts?status=failed&search=',
 };

@@ -53,7 +53,7 @@ func (s *seeder) createUser(login, name, phone string, roles ...api.Role) uuid.U
 	signup := lo.Must(s.Auth.SignUp(s.ctx, api.SignUpRequest{Email: email, Password: devserver.Password, Roles: roles}))
 	code := codePattern.FindString(s.server.Emails.ListEmails(email)[0].Subject)
 	grant := lo.Must(s.Auth.VerifySignup(s.ctx, api.VerifySignupRequest{SignupID: signup.SignupID, Code: code}))
-	lo.Must0(s.Users.UpdateUser(s.ctx, grant.UserID, api.UpdateUserRequest{Name: &name, Phone: &phone}))
+	lo.Must0(s.Professionals.UpdateUser(s.ctx, grant.UserID, api.UpdateUserRequest{Name: &name, Phone: &phone}))
 	return grant.UserID
 }
 
@@ -71,7 +71,7 @@ func (s *seeder) submitProfile(userID uuid.UUID, kind api.ProfessionalKind, area
 
 func (s *seeder) createVerifiedProfile(userID uuid.UUID, kind api.ProfessionalKind, area string, trades []api.Trade, businessName *string) {
 	s.submitProfile(userID, kind, area, trades, businessName)
-	lo.Must(s.BackOffice.VerifyProfessional(s.ctx, s.adminID, userID, kind))
+	lo.Must(s.BackOffice.VerifyProfessional(s.ctx, s.adminID, userID, kind, nil))
 }
 
 func (s *seeder) createWithdrawal() {

@@ -31,6 +31,8 @@ const (
 	ActionRecordBankCredit   Action = "record_bank_credit"
 	ActionMatchBankCredit    Action = "match_bank_credit"
 	ActionVoidBankCredit     Action = "void_bank_credit"
+	ActionClaimPayout        Action = "claim_payout"
+	ActionReleasePayoutClaim Action = "release_payout_claim"
 	ActionMarkPayoutPaid     Action = "mark_payout_paid"
 	ActionMarkPayoutFailed   Action = "mark_payout_failed"
 )

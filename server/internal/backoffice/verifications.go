@@ -41,9 +41,10 @@ func (s *Service) ListVerificationCases(ctx context.Context, params api.ListVeri
 }
 
 // VerifyProfessional lets a professional see requests and quote.
-func (s *Service) VerifyProfessional(ctx context.Context, adminID, userID uuid.UUID, kind api.ProfessionalKind) (api.VerificationCase, error) {
+// It returns a conflict if submittedAt is given and the documents or the name have changed since.
+func (s *Service) VerifyProfessional(ctx context.Context, adminID, userID uuid.UUID, kind api.ProfessionalKind, submittedAt *time.Time) (api.VerificationCase, error) {
 	return database.RunCommand(ctx, s.DB, func(tx *database.Session) (api.VerificationCase, error) {
-		if err := professional.ApplyDecision(tx, userID, kind, professional.DecisionVerify, ""); err != nil {
+		if err := professional.ApplyDecision(tx, userID, kind, professional.DecisionVerify, "", submittedAt); err != nil {
 			return api.VerificationCase{}, err
 		}
 		return s.recordVerificationDecision(tx, adminID, admin.ActionVerifyProfessional, userID, kind)
@@ -51,9 +52,13 @@ func (s *Service) VerifyProfessional(ctx context.Context, adminID, userID uuid.U
 }
 
 // RejectProfessional rejects a pending verification. The professional sees reason and may resubmit.
-func (s *Service) RejectProfessional(ctx context.Context, adminID, userID uuid.UUID, kind api.ProfessionalKind, reason string) (api.VerificationCase, error) {
+// It withdraws the quotes that they sent under an earlier verification.
+func (s *Service) RejectProfessional(ctx context.Context, adminID, userID uuid.UUID, kind api.ProfessionalKind, reason string, submittedAt *time.Time) (api.VerificationCase, error) {
 	return database.RunCommand(ctx, s.DB, func(tx *database.Session) (api.VerificationCase, error) {
-		if err := professional.ApplyDecision(tx, userID, kind, professional.DecisionReject, reason); err != nil {
+		if err := professional.ApplyDecision(tx, userID, kind, professional.DecisionReject, reason, submittedAt); err != nil {
+			return api.VerificationCase{}, err
+		}
+		if err := withdrawQuotes(tx, userID, kind); err != nil {
 			return api.VerificationCase{}, err
 		}
 		return s.recordVerificationDecision(tx, adminID, admin.ActionRejectProfessional, userID, kind)
@@ -62,16 +67,22 @@ func (s *Service) RejectProfessional(ctx context.Context, adminID, userID uuid.U
 
 // RevokeProfessional ends a verification, withdraws the sent quotes and closes their checkouts. Funded work continues.
 func (s *Service) RevokeProfessional(ctx context.Context, adminID, userID uuid.UUID, kind api.ProfessionalKind, reason string) (api.VerificationCase, error) {
-	withdrawQuotes := lo.Ternary(kind == api.ProfessionalKindArtisan, job.WithdrawArtisanQuotes, order.WithdrawSupplierQuotes)
 	return database.RunCommand(ctx, s.DB, func(tx *database.Session) (api.VerificationCase, error) {
-		if err := professional.ApplyDecision(tx, userID, kind, professional.DecisionRevoke, reason); err != nil {
+		if err := professional.ApplyDecision(tx, userID, kind, professional.DecisionRevoke, reason, nil); err != nil {
 			return api.VerificationCase{}, err
 		}
-		if err := withdrawQuotes(tx, userID); err != nil {
+		if err := withdrawQuotes(tx, userID, kind); err != nil {
 			return api.VerificationCase{}, err
 		}
 		return s.recordVerificationDecision(tx, adminID, admin.ActionRevokeProfessional, userID, kind)
 	})
+}
+
+func withdrawQuotes(tx *database.Session, userID uuid.UUID, kind api.ProfessionalKind) error {
+	if kind == api.ProfessionalKindArtisan {
+		return job.WithdrawArtisanQuotes(tx, userID)
+	}
+	return order.WithdrawSupplierQuotes(tx, userID)
 }
 
 func (s *Service) recordVerificationDecision(tx *database.Session, adminID uuid.UUID, action admin.Action, userID uuid.UUID, kind api.ProfessionalKind) (api.VerificationCase, error) {

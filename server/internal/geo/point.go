@@ -32,11 +32,18 @@ func CalculateDistanceKm(a, b Point) float64 {
 	return 2 * earthRadiusKm * math.Asin(math.Sqrt(min(haversine, 1)))
 }
 
+// MaxRoundingKm is the farthest that RoundPoint moves a point.
+const MaxRoundingKm = 0.8
+
+// RoundPoint rounds point to two decimals, which is all that a professional may learn of it before payment.
+func RoundPoint(point Point) Point {
+	return Point{Lat: math.Round(point.Lat*100) / 100, Lng: math.Round(point.Lng*100) / 100}
+}
+
 // CalculateApproximateDistanceKm returns the whole kilometres from viewer to location rounded to
 // two decimals, so that distances from several viewer points cannot reveal the exact location.
 func CalculateApproximateDistanceKm(viewer, location Point) int {
-	rounded := Point{Lat: math.Round(location.Lat*100) / 100, Lng: math.Round(location.Lng*100) / 100}
-	return int(math.Round(CalculateDistanceKm(viewer, rounded)))
+	return int(math.Round(CalculateDistanceKm(viewer, RoundPoint(location))))
 }
 
 // NewBoundingBox returns a box that contains every point within radiusKm of center.

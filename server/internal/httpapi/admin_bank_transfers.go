@@ -27,8 +27,18 @@ func (h *Handler) VoidBankCredit(ctx context.Context, request route.VoidBankCred
 }
 
 func (h *Handler) ListBankPayouts(ctx context.Context, request route.ListBankPayoutsRequestObject) (route.ListBankPayoutsResponseObject, error) {
-	page, err := h.BackOffice.ListBankPayouts(ctx, request.Params)
+	page, err := h.BackOffice.ListBankPayouts(ctx, getAdminID(ctx), request.Params)
 	return route.ListBankPayouts200JSONResponse(page), err
+}
+
+func (h *Handler) ClaimPayout(ctx context.Context, request route.ClaimPayoutRequestObject) (route.ClaimPayoutResponseObject, error) {
+	payout, err := h.BackOffice.ClaimPayout(ctx, getAdminID(ctx), request.ID)
+	return route.ClaimPayout200JSONResponse(payout), err
+}
+
+func (h *Handler) ReleasePayoutClaim(ctx context.Context, request route.ReleasePayoutClaimRequestObject) (route.ReleasePayoutClaimResponseObject, error) {
+	payout, err := h.BackOffice.ReleasePayoutClaim(ctx, getAdminID(ctx), request.ID)
+	return route.ReleasePayoutClaim200JSONResponse(payout), err
 }
 
 func (h *Handler) MarkPayoutPaid(ctx context.Context, request route.MarkPayoutPaidRequestObject) (route.MarkPayoutPaidResponseObject, error) {

@@ -12,12 +12,12 @@ func (h *Handler) ListVerificationCases(ctx context.Context, request route.ListV
 }
 
 func (h *Handler) VerifyProfessional(ctx context.Context, request route.VerifyProfessionalRequestObject) (route.VerifyProfessionalResponseObject, error) {
-	decided, err := h.BackOffice.VerifyProfessional(ctx, getAdminID(ctx), request.UserID, request.Kind)
+	decided, err := h.BackOffice.VerifyProfessional(ctx, getAdminID(ctx), request.UserID, request.Kind, request.Params.SubmittedAt)
 	return route.VerifyProfessional200JSONResponse(decided), err
 }
 
 func (h *Handler) RejectProfessional(ctx context.Context, request route.RejectProfessionalRequestObject) (route.RejectProfessionalResponseObject, error) {
-	decided, err := h.BackOffice.RejectProfessional(ctx, getAdminID(ctx), request.UserID, request.Kind, request.Body.Reason)
+	decided, err := h.BackOffice.RejectProfessional(ctx, getAdminID(ctx), request.UserID, request.Kind, request.Body.Reason, request.Params.SubmittedAt)
 	return route.RejectProfessional200JSONResponse(decided), err
 }
 

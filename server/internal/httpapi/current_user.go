@@ -12,7 +12,7 @@ func (h *Handler) GetCurrentUser(ctx context.Context, _ route.GetCurrentUserRequ
 }
 
 func (h *Handler) UpdateCurrentUser(ctx context.Context, request route.UpdateCurrentUserRequestObject) (route.UpdateCurrentUserResponseObject, error) {
-	if err := h.Users.UpdateUser(ctx, getUserID(ctx), *request.Body); err != nil {
+	if err := h.Professionals.UpdateUser(ctx, getUserID(ctx), *request.Body); err != nil {
 		return nil, err
 	}
 	account, err := h.Professionals.DescribeUser(ctx, getUserID(ctx))

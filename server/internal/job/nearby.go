@@ -50,8 +50,9 @@ func selectQuotablePositions(session *database.Session, artisanID uuid.UUID, tra
 }
 
 func filterByServiceArea(query *gorm.DB, profile *professional.Profile) *gorm.DB {
-	box := geo.NewBoundingBox(profile.GetPoint(), float64(profile.RadiusKm))
+	box := profile.GetBoundingBox()
 	return query.
 		Where("jobs.lat BETWEEN ? AND ? AND jobs.lng BETWEEN ? AND ?", box.MinLat, box.MaxLat, box.MinLng, box.MaxLng).
-		Where("distance_km(?, ?, jobs.lat, jobs.lng) <= ?", profile.Lat, profile.Lng, float64(profile.RadiusKm))
+		Where("matching_distance_km(?, ?, jobs.lat, jobs.lng, jobs.created_at < ?) <= ?",
+			profile.Lat, profile.Lng, profile.AreaChangedAt, float64(profile.RadiusKm))
 }

@@ -6,7 +6,6 @@ import (
 	"github.com/samber/lo"
 
 	"ulofix/server/api"
-	"ulofix/server/internal/geo"
 )
 
 func (v *View) getSide() api.Side {
@@ -34,7 +33,7 @@ func (v *View) isMatchedArtisan() bool {
 	if v.profile == nil || !slices.Contains(v.profile.Trades, v.Category) {
 		return false
 	}
-	return v.IsInvited || geo.CalculateDistanceKm(v.profile.GetPoint(), v.getPoint()) <= float64(v.profile.RadiusKm)
+	return v.IsInvited || v.profile.CoversPoint(v.getPoint(), v.CreatedAt)
 }
 
 func (v *View) canApprove() bool { return v.IsApprover }

@@ -21,7 +21,7 @@ const linkedJobSQL = `
 		status IN ('open', 'quoted') AND EXISTS (
 			SELECT FROM professional_profiles AS profile
 			WHERE user_id = @user_id AND kind = 'artisan' AND verification = 'verified' AND jobs.category = ANY(trades)
-				AND (distance_km(profile.lat, profile.lng, jobs.lat, jobs.lng) <= radius_km
+				AND (matching_distance_km(profile.lat, profile.lng, jobs.lat, jobs.lng, jobs.created_at < area_changed_at) <= radius_km
 					OR EXISTS (SELECT FROM job_invitations WHERE job_id = jobs.id AND artisan_id = @user_id))
 		) AS is_matched
 	FROM jobs WHERE id = @job_id`

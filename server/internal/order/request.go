@@ -76,6 +76,14 @@ func (r *Request) isOpen() bool {
 
 func (r *Request) getPoint() geo.Point { return geo.Point{Lat: r.Lat, Lng: r.Lng} }
 
+// getMatchingPoint rounds a job's point, because an artisan who may not see it can copy it into new requests at will.
+func (r *Request) getMatchingPoint() geo.Point {
+	if r.IsDeliveredToJob {
+		return geo.RoundPoint(r.getPoint())
+	}
+	return r.getPoint()
+}
+
 // setQuoteCount records the number of sent quotes, which decides between open and quoted.
 func (r *Request) setQuoteCount(tx *database.Session, quoteCount int) error {
 	status := api.MaterialRequestStatusQuoted

@@ -85,8 +85,9 @@ func queryNearbyRequests(session *database.Session, supplier *professional.Profi
 	queryOpenRequests := func() *gorm.DB {
 		return database.LimitToPage(session.Table("material_requests").Where(isOpenCondition).Where("buyer_id <> ?", supplier.UserID), page, byCreationTime)
 	}
-	box := geo.NewBoundingBox(supplier.GetPoint(), float64(supplier.RadiusKm))
-	isInRange := gorm.Expr("distance_km(lat, lng, ?, ?) <= ?", supplier.Lat, supplier.Lng, supplier.RadiusKm)
+	box := supplier.GetBoundingBox()
+	isInRange := gorm.Expr("matching_distance_km(?, ?, lat, lng, is_delivered_to_job OR created_at < ?) <= ?",
+		supplier.Lat, supplier.Lng, supplier.AreaChangedAt, supplier.RadiusKm)
 	inRange := queryOpenRequests().Where("lat BETWEEN ? AND ? AND lng BETWEEN ? AND ? AND ?", box.MinLat, box.MaxLat, box.MinLng, box.MaxLng, isInRange)
 	invited := queryOpenRequests().Where("id = ANY(ARRAY(SELECT request_id FROM supplier_invitations WHERE supplier_id = ?)) AND NOT ?", supplier.UserID, isInRange)
 	return session.Table("((?) UNION ALL (?)) AS material_requests", inRange, invited)

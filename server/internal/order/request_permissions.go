@@ -5,7 +5,6 @@ import (
 
 	"ulofix/server/api"
 	"ulofix/server/internal/database"
-	"ulofix/server/internal/geo"
 	"ulofix/server/internal/professional"
 )
 
@@ -41,7 +40,7 @@ func (r *Request) getSupplierAccess(session *database.Session, userID uuid.UUID)
 	if err != nil {
 		return nil, err
 	}
-	isInRange := geo.CalculateDistanceKm(access.GetPoint(), r.getPoint()) <= float64(access.RadiusKm)
+	isInRange := access.CoversPoint(r.getMatchingPoint(), r.CreatedAt)
 	isMatched := access.Verification == api.VerificationVerified && (isInRange || access.IsInvited)
 	if !isMatched && access.OwnQuoteCount == 0 {
 		return nil, errRequestNotFound

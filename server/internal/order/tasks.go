@@ -56,7 +56,7 @@ func notifyNearbySuppliers(tx *database.Session, requestID uuid.UUID) error {
 	if err != nil || !request.isOpen() {
 		return err
 	}
-	supplierIDs, err := professional.ListNearestIDs(tx, api.ProfessionalKindSupplier, nil, request.getPoint(), maxNotifiedSuppliers)
+	supplierIDs, err := professional.ListNearestIDs(tx, api.ProfessionalKindSupplier, nil, request.getMatchingPoint(), maxNotifiedSuppliers)
 	if err != nil {
 		return err
 	}

@@ -8,6 +8,7 @@ import (
 	"github.com/samber/lo"
 
 	"ulofix/server/api"
+	"ulofix/server/internal/database"
 	"ulofix/server/internal/user"
 )
 
@@ -18,9 +19,9 @@ func (s *Service) DescribeUser(ctx context.Context, userID uuid.UUID) (api.User,
 	if err != nil {
 		return api.User{}, err
 	}
-	var profiles []Profile
-	if err := session.Where("user_id = ?", userID).Order("kind").Find(&profiles).Error; err != nil {
-		return api.User{}, fmt.Errorf("list profiles of user %s: %w", userID, err)
+	profiles, err := listProfiles(session, userID)
+	if err != nil {
+		return api.User{}, err
 	}
 	return api.User{
 		ID:    account.ID,
@@ -34,4 +35,12 @@ func (s *Service) DescribeUser(ctx context.Context, userID uuid.UUID) (api.User,
 		CreatedAt:            account.CreatedAt,
 		DeletionRequestedAt:  account.DeletionRequestedAt,
 	}, nil
+}
+
+func listProfiles(session *database.Session, userID uuid.UUID) ([]Profile, error) {
+	var profiles []Profile
+	if err := session.Where("user_id = ?", userID).Order("kind").Find(&profiles).Error; err != nil {
+		return nil, fmt.Errorf("list profiles of user %s: %w", userID, err)
+	}
+	return profiles, nil
 }

@@ -39,6 +39,8 @@ type Profile struct {
 	RatingCount     int
 	CompletedCount  int
 	SubmittedAt     time.Time
+	// AreaChangedAt is nil until the base or the radius first changes.
+	AreaChangedAt *time.Time
 }
 
 // TableName implements GORM's Tabler.

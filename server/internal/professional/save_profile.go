@@ -35,7 +35,7 @@ var serviceAreaChangeLimit = ratelimit.Limit{
 }
 
 // SaveProfile creates or changes a profile of userID, and gives them the role of the same name.
-// New documents, or any documents after a rejection, put the profile in the verification queue.
+// New documents, a new business name, or any documents after a rejection put the profile in the verification queue.
 func (s *Service) SaveProfile(ctx context.Context, userID uuid.UUID, kind api.ProfessionalKind, request api.SaveProfessionalProfileRequest) (api.ProfessionalProfile, error) {
 	requested, err := buildProfile(userID, kind, request)
 	if err != nil {
@@ -94,6 +94,11 @@ func storeProfile(tx *database.Session, requested Profile) error {
 	if err := changeDetails(tx, *stored, requested); err != nil {
 		return err
 	}
+	if isNameChanged(lo.FromPtr(stored.BusinessName), lo.FromPtr(requested.BusinessName)) {
+		if err := recordNameChange(tx, *stored); err != nil {
+			return err
+		}
+	}
 	return resubmitDocuments(tx, *stored, requested.DocumentIDs)
 }
 
@@ -117,14 +122,16 @@ func changeDetails(tx *database.Session, stored, requested Profile) error {
 		if err := serviceAreaChangeLimit.RecordAttempt(tx, stored.UserID.String()); err != nil {
 			return err
 		}
+		stored.AreaChangedAt = &tx.Now
 	}
 	return updateProfile(tx, stored.UserID, stored.Kind, map[string]any{
-		"trades":        requested.Trades,
-		"business_name": requested.BusinessName,
-		"lat":           requested.Lat,
-		"lng":           requested.Lng,
-		"area_name":     requested.AreaName,
-		"radius_km":     requested.RadiusKm,
+		"trades":          requested.Trades,
+		"business_name":   requested.BusinessName,
+		"lat":             requested.Lat,
+		"lng":             requested.Lng,
+		"area_name":       requested.AreaName,
+		"radius_km":       requested.RadiusKm,
+		"area_changed_at": stored.AreaChangedAt,
 	})
 }
 

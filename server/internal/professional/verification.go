@@ -4,6 +4,7 @@ import (
 	"fmt"
 	"slices"
 	"strings"
+	"time"
 
 	"github.com/google/uuid"
 	"github.com/samber/lo"
@@ -16,7 +17,7 @@ import (
 	"ulofix/server/internal/user"
 )
 
-var errVerificationChanged = apperror.NewConflict("verification_changed", "This verification has changed since you opened it.")
+var errVerificationChanged = apperror.NewConflict("verification_changed", "This verification has changed since you opened it. Review it again.")
 
 // Decision is one transition of a profile's verification.
 type Decision struct {
@@ -45,8 +46,8 @@ var (
 )
 
 // ApplyDecision changes the verification of a profile and notifies its owner.
-// reason is empty for DecisionVerify.
-func ApplyDecision(tx *database.Session, userID uuid.UUID, kind api.ProfessionalKind, decision Decision, reason string) error {
+// reason is empty for DecisionVerify. submittedAt, unless nil, identifies the submission that the admin saw.
+func ApplyDecision(tx *database.Session, userID uuid.UUID, kind api.ProfessionalKind, decision Decision, reason string, submittedAt *time.Time) error {
 	if _, err := user.LockUser(tx, userID); err != nil {
 		return err
 	}
@@ -54,7 +55,8 @@ func ApplyDecision(tx *database.Session, userID uuid.UUID, kind api.Professional
 	if err != nil {
 		return err
 	}
-	if !slices.Contains(decision.from, profile.Verification) {
+	isResubmitted := submittedAt != nil && !submittedAt.Equal(profile.SubmittedAt)
+	if isResubmitted || !slices.Contains(decision.from, profile.Verification) {
 		return errVerificationChanged
 	}
 

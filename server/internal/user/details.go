@@ -14,8 +14,8 @@ import (
 
 var errNameRequired = apperror.NewInvalidField("name_required", "name", "Enter your name.")
 
-// UpdateUser changes whichever of the name and the phone request has.
-func (s *Service) UpdateUser(ctx context.Context, userID uuid.UUID, request api.UpdateUserRequest) error {
+// UpdateDetails changes whichever of the name and the phone request has, in the locked account and its row.
+func UpdateDetails(tx *database.Session, account *User, request api.UpdateUserRequest) error {
 	columns := map[string]any{}
 	if request.Name != nil {
 		name := strings.Join(strings.Fields(*request.Name), " ")
@@ -31,8 +31,8 @@ func (s *Service) UpdateUser(ctx context.Context, userID uuid.UUID, request api.
 		}
 		columns["phone"] = phone
 	}
-	if err := s.DB.NewSession(ctx).Model(&User{}).Where("id = ? AND erased_at IS NULL", userID).Updates(columns).Error; err != nil {
-		return fmt.Errorf("update user %s: %w", userID, err)
+	if err := tx.Model(account).Where("erased_at IS NULL").Updates(columns).Error; err != nil {
+		return fmt.Errorf("update user %s: %w", account.ID, err)
 	}
 	return nil
 }

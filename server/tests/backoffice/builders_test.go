@@ -95,3 +95,16 @@ func createPendingPayout(t *testing.T, server *testserver.Server) (artisan *test
 	job.Artisan.SaveBankAccount(t, "0123456789").RequireSuccess(t)
 	return job.Artisan, testserver.DecodeBody[api.WalletTransaction](t, job.Artisan.RequestWithdrawal(t, 5_000*money.Naira)).ID
 }
+
+// createClaimedPayout is createPendingPayout with the payout claimed by the first admin.
+func createClaimedPayout(t *testing.T, server *testserver.Server) (artisan *testserver.User, payoutID uuid.UUID) {
+	t.Helper()
+	artisan, payoutID = createPendingPayout(t, server)
+	claimPayout(t, server.SignInAdmin(t), payoutID).RequireSuccess(t)
+	return artisan, payoutID
+}
+
+func claimPayout(t *testing.T, operator *testserver.Client, payoutID uuid.UUID) *testserver.Response {
+	t.Helper()
+	return postDecision(t, operator, "payouts", payoutID, "claim", nil)
+}

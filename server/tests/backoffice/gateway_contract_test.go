@@ -44,10 +44,14 @@ func buildFakeFixture(t *testing.T) gatewayFixture {
 func buildBankTransferFixture(t *testing.T) gatewayFixture {
 	server := newBankTransferServer(t)
 	return gatewayFixture{
-		Gateway:        server.Services.Checkouts.Gateway,
-		payCharge:      func(reference string) { recordCredit(t, server, reference, contractKobo) },
-		completePayout: func(reference string) { markPayoutPaid(t, server, uuid.MustParse(reference)).RequireSuccess(t) },
+		Gateway:   server.Services.Checkouts.Gateway,
+		payCharge: func(reference string) { recordCredit(t, server, reference, contractKobo) },
+		completePayout: func(reference string) {
+			claimPayout(t, server.SignInAdmin(t), uuid.MustParse(reference)).RequireSuccess(t)
+			markPayoutPaid(t, server, uuid.MustParse(reference)).RequireSuccess(t)
+		},
 		failPayout: func(reference string) {
+			claimPayout(t, server.SignInAdmin(t), uuid.MustParse(reference)).RequireSuccess(t)
 			postDecision(t, server.SignInAdmin(t), "payouts", uuid.MustParse(reference), "mark-failed", reason).RequireSuccess(t)
 		},
 	}

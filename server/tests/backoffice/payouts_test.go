@@ -26,7 +26,7 @@ func TestWithdrawalQueuesPayoutWithBankAccount(t *testing.T) {
 	t.Parallel()
 	server := newBankTransferServer(t)
 
-	createPendingPayout(t, server)
+	createClaimedPayout(t, server)
 
 	payout := listItems[api.BankPayout](t, server.SignInAdmin(t), "/admin/payouts?search=okafor")[0]
 	require.Equal(t, 5_000*money.Naira, payout.AmountKobo)
@@ -36,7 +36,7 @@ func TestWithdrawalQueuesPayoutWithBankAccount(t *testing.T) {
 func TestPaidPayoutCompletesWithdrawal(t *testing.T) {
 	t.Parallel()
 	server := newBankTransferServer(t)
-	artisan, payoutID := createPendingPayout(t, server)
+	artisan, payoutID := createClaimedPayout(t, server)
 
 	markPayoutPaid(t, server, payoutID).RequireSuccess(t)
 
@@ -46,7 +46,7 @@ func TestPaidPayoutCompletesWithdrawal(t *testing.T) {
 func TestFailedPayoutRestoresBalanceAndShowsReason(t *testing.T) {
 	t.Parallel()
 	server := newBankTransferServer(t)
-	artisan, payoutID := createPendingPayout(t, server)
+	artisan, payoutID := createClaimedPayout(t, server)
 
 	postDecision(t, server.SignInAdmin(t), "payouts", payoutID, "mark-failed", reason).RequireSuccess(t)
 
@@ -57,7 +57,7 @@ func TestFailedPayoutRestoresBalanceAndShowsReason(t *testing.T) {
 func TestPaidPayoutCannotBeMarkedFailed(t *testing.T) {
 	t.Parallel()
 	server := newBankTransferServer(t)
-	_, payoutID := createPendingPayout(t, server)
+	_, payoutID := createClaimedPayout(t, server)
 	markPayoutPaid(t, server, payoutID).RequireSuccess(t)
 
 	require.Equal(t, "payout_decided", postDecision(t, server.SignInAdmin(t), "payouts", payoutID, "mark-failed", reason).Error.Code)
@@ -66,7 +66,7 @@ func TestPaidPayoutCannotBeMarkedFailed(t *testing.T) {
 func TestDecidedPayoutKeepsNoAccountNameOrFullNumber(t *testing.T) {
 	t.Parallel()
 	server := newBankTransferServer(t)
-	_, payoutID := createPendingPayout(t, server)
+	_, payoutID := createClaimedPayout(t, server)
 
 	markPayoutPaid(t, server, payoutID).RequireSuccess(t)
 
@@ -78,8 +78,9 @@ func TestDecidedPayoutKeepsNoAccountNameOrFullNumber(t *testing.T) {
 func TestSweepAppliesPayoutDecisionThatWasStoredButNotSynced(t *testing.T) {
 	t.Parallel()
 	server := newBankTransferServer(t)
-	artisan, payoutID := createPendingPayout(t, server)
-	_, err := banktransfer.MarkPayoutFailed(server.NewSession(t), payoutID, reason.Reason)
+	artisan, payoutID := createClaimedPayout(t, server)
+	claimant := testserver.DecodeBody[api.Admin](t, server.SignInAdmin(t).Get(t, "/admin/me"))
+	_, err := banktransfer.MarkPayoutFailed(server.NewSession(t), claimant.ID, payoutID, reason.Reason)
 	require.NoError(t, err)
 
 	server.RunTasks(t)

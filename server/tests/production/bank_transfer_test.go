@@ -46,6 +46,7 @@ func TestJobGoesFromPaymentToWithdrawalByBankTransfer(t *testing.T) {
 	job.Artisan.SaveBankAccount(t, "0123456789").RequireSuccess(t)
 	withdrawal := testserver.DecodeBody[api.WalletTransaction](t, job.Artisan.RequestWithdrawal(t, testserver.QuoteTotalKobo))
 
+	job.operator.Post(t, fmt.Sprintf("/admin/payouts/%s/claim", withdrawal.ID), nil).RequireSuccess(t)
 	job.operator.Post(t, fmt.Sprintf("/admin/payouts/%s/mark-paid", withdrawal.ID), api.MarkPayoutPaidRequest{BankTransactionID: "NIP0002"}).RequireSuccess(t)
 
 	latest := testserver.DecodeBody[api.WalletTransactionPage](t, job.Artisan.Get(t, "/wallet/transactions")).Items[0]

@@ -1,9 +1,6 @@
 import { ArrowUpFromLine } from 'lucide-react';
-import { z } from 'zod';
 
-import { formatNaira } from '../../../../src/utils/money';
-import { useMarkPayoutFailed, useMarkPayoutPaid, usePayouts } from '../../api/bankTransfers';
-import { DecisionButton, ReasonButton } from '../../components/Decision';
+import { usePayouts } from '../../api/bankTransfers';
 import { SearchInput, StatusFilter } from '../../components/Filters';
 import { ListPage } from '../../components/Page';
 import {
@@ -15,9 +12,7 @@ import {
 import { useUrlParameter } from '../../hooks/useUrlParameter';
 import { PAYOUT_STATUSES } from '../statuses';
 import { GatewayNotice } from './GatewayNotice';
-import { TransactionIdField, transactionIdSchema } from './TransactionIdField';
-
-const paidSchema = z.object({ bank_transaction_id: transactionIdSchema });
+import { PayoutActions } from './PayoutActions';
 
 const SHARED_COLUMNS = [
   { header: 'Bank', renderCell: payout => payout.bank_account.bank_name },
@@ -34,6 +29,7 @@ const COLUMNS_BY_STATUS = {
     {
       header: 'Account name',
       renderCell: payout => <strong>{payout.bank_account.account_name}</strong>,
+      renderDetail: payout => payout.claimed_by && `Claimed by ${payout.claimed_by.name}`,
     },
     ...SHARED_COLUMNS,
     createActionsColumn(payout => <PayoutActions payout={payout} />),
@@ -56,7 +52,7 @@ export function PayoutsPage() {
   return (
     <ListPage
       title="Payouts"
-      description="Send each withdrawal from the Ulofix account, then mark it here. Let one admin at a time send them."
+      description="Claim a withdrawal to see its account number. Send it from the Ulofix account, then mark it here."
       notice={<GatewayNotice />}
       filters={
         <>
@@ -77,39 +73,5 @@ export function PayoutsPage() {
         }}
       />
     </ListPage>
-  );
-}
-
-function PayoutActions({ payout }) {
-  const markPaid = useMarkPayoutPaid(payout.id);
-  const markFailed = useMarkPayoutFailed(payout.id);
-  const amount = formatNaira(payout.amount_kobo);
-  const account = payout.bank_account;
-
-  return (
-    <>
-      <ReasonButton
-        label="Mark failed"
-        title="Mark this payout as failed?"
-        message={`${amount} returns to the user's wallet. Be sure that it has not reached ${account.account_name}, or they will be paid twice.`}
-        reasonHint="The user will see this."
-        confirmLabel={`Return ${amount}`}
-        successMessage={`${amount} returned to the wallet.`}
-        onConfirm={markFailed.mutateAsync}
-      />
-      <DecisionButton
-        label="Mark paid"
-        variant="primary"
-        title="Mark this payout as paid?"
-        message={`Confirm that you sent ${amount} to ${account.account_name}, ${account.bank_name} ${account.account_number}. This cannot be undone.`}
-        confirmLabel="Confirm payout"
-        schema={paidSchema}
-        defaultValues={{ bank_transaction_id: '' }}
-        successMessage={`${amount} marked as paid.`}
-        onConfirm={markPaid.mutateAsync}
-      >
-        <TransactionIdField />
-      </DecisionButton>
-    </>
   );
 }

@@ -67,7 +67,7 @@ function VerificationActions({ verificationCase, onDecided }) {
         <ReasonButton
           label="Reject"
           title={`Reject the ID of ${name}?`}
-          message="They can send their ID again."
+          message="Any open quotes of theirs are withdrawn. They can send their ID again."
           reasonHint={`${name} will see this, so say what to change.`}
           confirmLabel="Reject ID"
           successMessage={`${name} has been told why.`}

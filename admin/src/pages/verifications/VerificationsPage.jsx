@@ -65,16 +65,20 @@ export function VerificationsPage() {
 }
 
 function ReviewButton({ verificationCase }) {
-  const [isOpen, setIsOpen] = useState(false);
+  // A resubmission closes the drawer, so a refetch cannot replace what the admin has just checked.
+  const [openedSubmission, setOpenedSubmission] = useState(null);
   return (
     <>
       <Button
         label="Review"
         aria-label={`Review ${verificationCase.user.name}`}
-        onClick={() => setIsOpen(true)}
+        onClick={() => setOpenedSubmission(verificationCase.submitted_at)}
       />
-      {isOpen && (
-        <VerificationDrawer verificationCase={verificationCase} onClose={() => setIsOpen(false)} />
+      {openedSubmission === verificationCase.submitted_at && (
+        <VerificationDrawer
+          verificationCase={verificationCase}
+          onClose={() => setOpenedSubmission(null)}
+        />
       )}
     </>
   );

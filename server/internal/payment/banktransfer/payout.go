@@ -8,7 +8,6 @@ import (
 
 	"github.com/google/uuid"
 	"github.com/samber/lo"
-	"gorm.io/gorm"
 	"gorm.io/gorm/clause"
 
 	"ulofix/server/api"
@@ -19,7 +18,8 @@ import (
 )
 
 var (
-	errPayoutNotFound = apperror.NewNotFound("payout_not_found", "We could not find that payout.")
+	// ErrPayoutNotFound reports an id with no payout.
+	ErrPayoutNotFound = apperror.NewNotFound("payout_not_found", "We could not find that payout.")
 	errPayoutDecided  = apperror.NewConflict("payout_decided", "This payout has already been marked as paid or failed.")
 )
 
@@ -34,7 +34,10 @@ type Payout struct {
 	ID         uuid.UUID
 	AmountKobo money.Kobo
 	api.BankAccount
-	Status            api.PayoutStatus
+	Status api.PayoutStatus
+	// ClaimedByID is the one admin who may send the payout.
+	ClaimedByID       *uuid.UUID
+	ClaimedAt         *time.Time
 	BankTransactionID *string
 	FailureReason     *string
 	// IsSyncDue is true from the decision until the caller has applied it to the withdrawal.
@@ -44,19 +47,6 @@ type Payout struct {
 
 // TableName implements GORM's Tabler.
 func (Payout) TableName() string { return "bank_payouts" }
-
-// ToAPI returns the payout as admins see it.
-func (p Payout) ToAPI() api.BankPayout {
-	return api.BankPayout{
-		ID:                p.ID,
-		AmountKobo:        p.AmountKobo,
-		BankAccount:       p.BankAccount,
-		Status:            p.Status,
-		BankTransactionID: p.BankTransactionID,
-		FailureReason:     p.FailureReason,
-		CreatedAt:         p.CreatedAt,
-	}
-}
 
 // Payout implements payment.Gateway. It queues the payout for an admin.
 func (g *Gateway) Payout(ctx context.Context, reference string, account api.BankAccount, amountKobo money.Kobo) (payment.Result, error) {
@@ -72,36 +62,49 @@ func (g *Gateway) Payout(ctx context.Context, reference string, account api.Bank
 	return verifyPayout(session, payoutID)
 }
 
-// MarkPayoutPaid records that the pending payoutID was sent as bankTransactionID.
-func MarkPayoutPaid(tx *database.Session, payoutID uuid.UUID, bankTransactionID string) (*Payout, error) {
+// MarkPayoutPaid records that payoutID, which adminID has claimed, was sent as bankTransactionID.
+func MarkPayoutPaid(tx *database.Session, adminID, payoutID uuid.UUID, bankTransactionID string) (*Payout, error) {
 	bankTransactionID = NormalizeIdentifier(bankTransactionID)
 	if bankTransactionID == "" {
 		return nil, errInvalidTransactionID
 	}
-	return decidePayout(tx, payoutID, map[string]any{"status": api.PayoutStatusPaid, "bank_transaction_id": bankTransactionID})
+	return decidePayout(tx, adminID, payoutID, map[string]any{"status": api.PayoutStatusPaid, "bank_transaction_id": bankTransactionID})
 }
 
-// MarkPayoutFailed records that the pending payoutID was not sent. The user sees reason.
-func MarkPayoutFailed(tx *database.Session, payoutID uuid.UUID, reason string) (*Payout, error) {
-	return decidePayout(tx, payoutID, map[string]any{"status": api.PayoutStatusFailed, "failure_reason": strings.TrimSpace(reason)})
+// MarkPayoutFailed records that payoutID, which adminID has claimed, was not sent. The user sees reason.
+func MarkPayoutFailed(tx *database.Session, adminID, payoutID uuid.UUID, reason string) (*Payout, error) {
+	return decidePayout(tx, adminID, payoutID, map[string]any{"status": api.PayoutStatusFailed, "failure_reason": strings.TrimSpace(reason)})
 }
 
-func decidePayout(tx *database.Session, payoutID uuid.UUID, columns map[string]any) (*Payout, error) {
-	payout, err := database.GetRow[Payout](tx.Clauses(database.ForUpdate).Where("id = ?", payoutID), errPayoutNotFound)
+func decidePayout(tx *database.Session, adminID, payoutID uuid.UUID, columns map[string]any) (*Payout, error) {
+	payout, err := lockPendingPayout(tx, payoutID)
 	if err != nil {
 		return nil, err
 	}
-	if payout.Status != api.PayoutStatusPending {
-		return nil, errPayoutDecided
+	if !payout.IsClaimedBy(adminID) {
+		return nil, errPayoutNotClaimed
 	}
 	columns["is_sync_due"] = true
 	// The row outlives its user's erasure, so it keeps nothing that identifies them.
 	columns["account_name"] = ""
-	columns["account_number"] = gorm.Expr("'******' || right(account_number, 4)")
+	columns["account_number"] = MaskAccountNumber(payout.AccountNumber)
 	if err := tx.Model(payout).Clauses(clause.Returning{}).Updates(columns).Error; err != nil {
 		return nil, fmt.Errorf("mark payout %s as %s: %w", payoutID, columns["status"], err)
 	}
 	return payout, nil
+}
+
+// MaskAccountNumber hides all but the last four digits.
+func MaskAccountNumber(accountNumber string) string {
+	return "******" + lo.Substring(accountNumber, -4, 4)
+}
+
+func lockPendingPayout(tx *database.Session, payoutID uuid.UUID) (*Payout, error) {
+	payout, err := database.GetRow[Payout](tx.Clauses(database.ForUpdate).Where("id = ?", payoutID), ErrPayoutNotFound)
+	if err == nil && payout.Status != api.PayoutStatusPending {
+		return nil, errPayoutDecided
+	}
+	return payout, err
 }
 
 func verifyPayout(session *database.Session, payoutID uuid.UUID) (payment.Result, error) {
