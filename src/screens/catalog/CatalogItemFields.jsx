@@ -6,12 +6,17 @@ import { UnitSuggestions } from './UnitSuggestions';
 export function CatalogItemFields() {
   return (
     <>
-      <TextField name="name" label="Name" placeholder="e.g. Dangote cement 50kg" nextName="unit" />
+      <TextField
+        name="name"
+        label="Name"
+        placeholder="Such as Dangote cement 50kg"
+        nextName="unit"
+      />
       <Column gap="sm">
         <TextField
           name="unit"
           label="Sold by the"
-          placeholder="e.g. bag"
+          placeholder="Such as bag"
           autoCapitalize="none"
           nextName="price_kobo"
         />

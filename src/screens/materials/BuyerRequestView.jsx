@@ -15,13 +15,7 @@ export function BuyerRequestView({ request }) {
   return (
     <>
       {request.escrow && <EscrowCard escrow={request.escrow} />}
-      {request.status === 'open' && (
-        <Notice
-          icon="bell-ring-outline"
-          title="Suppliers can see your request"
-          message="We will tell you as soon as a quote arrives."
-        />
-      )}
+      {request.status === 'open' && <WaitingNotice request={request} />}
       {request.status === 'quoted' && Boolean(request.job_id) && <JobNotice request={request} />}
       {sentQuotes.length > 0 && (
         <Section
@@ -41,6 +35,22 @@ export function BuyerRequestView({ request }) {
       {endedQuotes.length > 0 && <EndedQuotes quotes={endedQuotes} />}
       {request.allowed_actions.includes('cancel') && <CancelRequestButton request={request} />}
     </>
+  );
+}
+
+function WaitingNotice({ request }) {
+  const navigation = useNavigation();
+  const inviteAction = {
+    label: 'Ask a favourite',
+    onPress: () => navigation.navigate('Favourites'),
+  };
+  return (
+    <Notice
+      icon="bell-ring-outline"
+      title="Suppliers can see your request"
+      message="We will tell you as soon as a quote arrives."
+      actions={request.allowed_actions.includes('invite_supplier') ? [inviteAction] : []}
+    />
   );
 }
 

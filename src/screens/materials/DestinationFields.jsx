@@ -4,15 +4,19 @@ import { useJobs } from '../../api/jobs';
 import { useActiveRole } from '../../auth/SessionContext';
 import { IconLabel, LocationField, Notice, SelectField } from '../../components';
 import { ADDRESS_DESTINATION } from './materialRequestForm';
+import { SavedAddressChips } from './SavedAddressChips';
 
 /** Where a request is delivered: an address, or one of the user's active jobs. */
 export function DestinationFields({ isJobFixed }) {
   const destination = useWatch({ name: 'destination' });
   return (
     <>
-      {!isJobFixed && <JobSelectField />}
+      {!isJobFixed && <JobSelectField destination={destination} />}
       {destination === ADDRESS_DESTINATION ? (
-        <LocationField name="location" label="Delivery address" />
+        <>
+          <SavedAddressChips name="location" />
+          <LocationField name="location" label="Delivery address" />
+        </>
       ) : (
         <Notice icon="toolbox-outline" message="Suppliers will quote for delivery to the job." />
       )}
@@ -21,7 +25,7 @@ export function DestinationFields({ isJobFixed }) {
   );
 }
 
-function JobSelectField() {
+function JobSelectField({ destination }) {
   const { activeRole } = useActiveRole();
   const { data: jobs = [] } = useJobs({
     side: activeRole === 'artisan' ? 'professional' : 'client',
@@ -31,5 +35,7 @@ function JobSelectField() {
     { value: ADDRESS_DESTINATION, label: 'An address' },
     ...jobs.map(job => ({ value: job.id, label: `Job: ${job.title}` })),
   ];
-  return jobs.length > 0 && <SelectField name="destination" label="Deliver to" options={options} />;
+  // A restored draft may name a job that has since finished.
+  const hasChoice = jobs.length > 0 || destination !== ADDRESS_DESTINATION;
+  return hasChoice && <SelectField name="destination" label="Deliver to" options={options} />;
 }

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 
 import { AppText, Card, Column, IconLabel, IconTile, Row, StatusPill } from '../../components';
 import { formatRelativeTime } from '../../utils/dates';
+import { formatCount, joinParts } from '../../utils/text';
 import { formatJobLocation } from '../jobs/formatJobLocation';
 import { getRequestStatusPill } from './materialCopy';
 
@@ -21,7 +22,12 @@ export function MaterialRequestCard({ request, side }) {
       </Row>
       <Row justify="space-between" isWrapping>
         <StatusPill {...getRequestStatusPill(request, side)} />
-        <AppText variant="caption">{formatRelativeTime(request.created_at)}</AppText>
+        <AppText variant="caption">
+          {joinParts(
+            formatCount(request.item_count, 'item'),
+            formatRelativeTime(request.created_at),
+          )}
+        </AppText>
       </Row>
     </Card>
   );

@@ -1,5 +1,5 @@
 import { useMaterialRequest } from '../../api/materialRequests';
-import { Button, QueryScreen } from '../../components';
+import { Button, getVisibleData, QueryScreen } from '../../components';
 import { BuyerRequestView } from './BuyerRequestView';
 import { SupplierRequestView } from './SupplierRequestView';
 
@@ -27,7 +27,7 @@ export function MaterialRequestDetailScreen({ navigation, route }) {
   }
 
   return (
-    <QueryScreen query={query} subtitle={query.data?.title} renderFooter={renderFooter}>
+    <QueryScreen query={query} subtitle={getVisibleData(query)?.title} renderFooter={renderFooter}>
       {request =>
         request.viewer_side === 'client' ? (
           <BuyerRequestView request={request} />

@@ -1,24 +1,29 @@
 import { useCreateMaterialRequest } from '../../api/materialRequests';
 import { FormScreen, Notice, Section, useZodForm } from '../../components';
-import { useStableId } from '../../hooks/useStableId';
 import { DestinationFields } from './DestinationFields';
 import { buildRequestValues, requestSchema } from './materialRequestForm';
 import { RequestItemFields } from './RequestItemFields';
 
 export function MaterialRequestFormScreen({ navigation, route }) {
   const { jobId, invitedSupplier, items, location } = route.params ?? {};
-  const id = useStableId();
   const createRequest = useCreateMaterialRequest();
   const form = useZodForm(requestSchema, buildRequestValues({ jobId, items, location }));
+  // Each way into the form has its own draft, so an old one never replaces newly chosen items.
+  const autosaveKey = JSON.stringify(['materialRequest', jobId, invitedSupplier?.id, items]);
 
   return (
     <FormScreen
       form={form}
-      fieldNames={{ address: 'location' }}
+      autosaveKey={autosaveKey}
+      fieldNames={{ address: 'location', lat: 'location', lng: 'location' }}
       submitLabel="Ask for quotes"
       successMessage="Request sent to suppliers."
-      onSubmit={values =>
-        createRequest.mutateAsync({ id, invited_supplier_id: invitedSupplier?.id, ...values })
+      onSubmit={(values, { draftId }) =>
+        createRequest.mutateAsync({
+          id: draftId,
+          invited_supplier_id: invitedSupplier?.id,
+          ...values,
+        })
       }
       onSuccess={request => navigation.replace('MaterialRequestDetail', { requestId: request.id })}
     >

@@ -1,8 +1,16 @@
 import { memo, useState } from 'react';
 import { useController, useFormContext } from 'react-hook-form';
 
-import { AmountField, AppText, Button, Card, Column, QuantityField, Row } from '../../components';
-import { PickerField } from '../../components/form/PickerField';
+import {
+  AmountField,
+  AppText,
+  Button,
+  Card,
+  Column,
+  PickerField,
+  QuantityField,
+  Row,
+} from '../../components';
 import { formatUnitQuantity } from '../../utils/units';
 import { NewCatalogItemSheet } from '../catalog/NewCatalogItemSheet';
 import { CatalogPickerSheet } from './CatalogPickerSheet';

@@ -40,7 +40,7 @@ function ItemCard({ index, onRemove }) {
       <TextField
         name={`${path}.name`}
         label={`Item ${itemNumber}`}
-        placeholder="e.g. Cement, 50kg"
+        placeholder="Such as cement, 50kg"
         trailing={removeButton}
         nextName={`${path}.qty`}
       />

@@ -1,13 +1,6 @@
-import {
-  AppText,
-  Card,
-  Column,
-  DetailRow,
-  Divider,
-  IconLabel,
-  Row,
-  StatusPill,
-} from '../../components';
+import { StyleSheet } from 'react-native';
+
+import { AppText, Card, Column, Divider, IconLabel, Row, StatusPill } from '../../components';
 import { formatRelativeTime } from '../../utils/dates';
 import { formatUnitQuantity } from '../../utils/units';
 import { formatJobLocation } from '../jobs/formatJobLocation';
@@ -29,11 +22,12 @@ export function RequestSummaryCard({ request }) {
       </Row>
       <Column gap="sm">
         {request.items.map((item, index) => (
-          <DetailRow
-            key={index}
-            label={item.name}
-            value={formatUnitQuantity(item.qty, item.unit)}
-          />
+          <Row key={index} gap="md" align="flex-start">
+            <AppText isFlexible>{item.name}</AppText>
+            <AppText variant="bodyStrong" align="right" style={styles.quantity}>
+              {formatUnitQuantity(item.qty, item.unit)}
+            </AppText>
+          </Row>
         ))}
       </Column>
       <Divider />
@@ -41,3 +35,7 @@ export function RequestSummaryCard({ request }) {
     </Card>
   );
 }
+
+const styles = StyleSheet.create({
+  quantity: { maxWidth: '50%' },
+});

@@ -15,7 +15,6 @@ import {
   Section,
   useZodForm,
 } from '../../components';
-import { useStableId } from '../../hooks/useStableId';
 import { addToDate, getToday } from '../../utils/dates';
 import { formatJobLocation } from '../jobs/formatJobLocation';
 import { QuoteLineEditor } from './QuoteLineEditor';
@@ -26,6 +25,7 @@ import {
   listQuotedIndexes,
   MAX_VALIDITY_DAYS,
   quoteSchema,
+  refreshQuoteValues,
 } from './supplierQuoteForm';
 
 export function SupplierQuoteEditorScreen({ route }) {
@@ -44,7 +44,6 @@ export function SupplierQuoteEditorScreen({ route }) {
 
 function QuoteForm({ request, suggestions }) {
   const navigation = useNavigation();
-  const id = useStableId();
   const sendQuote = useSendSupplierQuote(request.id);
   const form = useZodForm(quoteSchema, buildQuoteValues(request, suggestions));
   const quotedIndexes = useWatch({
@@ -58,6 +57,8 @@ function QuoteForm({ request, suggestions }) {
   return (
     <FormScreen
       form={form}
+      autosaveKey={`supplierQuote:${request.id}`}
+      restoreValues={values => refreshQuoteValues(values, suggestions)}
       fieldNames={buildFieldNames(quotedIndexes)}
       subtitle={formatJobLocation(request)}
       footer={
@@ -73,7 +74,7 @@ function QuoteForm({ request, suggestions }) {
       isSubmitDisabled={!hasQuotedLine}
       submitLabel="Send quote"
       successMessage="Your quote was sent."
-      onSubmit={values => sendQuote.mutateAsync({ id, ...values })}
+      onSubmit={(values, { draftId }) => sendQuote.mutateAsync({ id: draftId, ...values })}
       onSuccess={() => navigation.popTo('MaterialRequestDetail', { requestId: request.id })}
     >
       {request.items.map((item, index) => (

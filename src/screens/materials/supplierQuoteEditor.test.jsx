@@ -19,10 +19,16 @@ const CEMENT_LINE = {
 };
 
 /** The request is for 5 bags of cement and 2 of plaster. `suggestions` has the items for each. */
-function renderEditor({ suggestions = [[buildCatalogItem()], []], quotes = [], responses } = {}) {
+function renderEditor({
+  suggestions = [[buildCatalogItem()], []],
+  quotes = [],
+  responses,
+  platform,
+} = {}) {
   const items = [...buildMaterialRequest().items, { name: 'Plaster', qty: 2, unit: 'bag' }];
   return renderScreen(SupplierQuoteEditorScreen, {
     user: buildSupplierUser(),
+    platform,
     params: { requestId: 'request-1' },
     responses: {
       'GET /material-requests/request-1': buildMaterialRequest({
@@ -163,6 +169,27 @@ test('a revision starts from the withdrawn quote', async () => {
     items: [{ ...CEMENT_LINE, unit_kobo: 900_000 }],
     delivery_kobo: 250_000,
     delivery_days: 2,
+  });
+});
+
+describe('after a restart', () => {
+  async function restartEditedQuote(options) {
+    const { platform } = await renderEditor();
+    await fillField('Price of Cement', '9,100');
+    await screen.unmountAsync();
+    return renderEditor({ platform, ...options });
+  }
+
+  test('keeps the prices that were typed', async () => {
+    const { server } = await restartEditedQuote();
+
+    expect((await sendQuote(server)).items).toEqual([{ ...CEMENT_LINE, unit_kobo: 910_000 }]);
+  });
+
+  test('shows the current stock', async () => {
+    await restartEditedQuote({ suggestions: [[buildCatalogItem({ stock: 2 })], []] });
+
+    expect(await screen.findByText('2 bags in stock')).toBeOnTheScreen();
   });
 });
 

@@ -56,8 +56,23 @@ export function buildQuoteValues(request, suggestions) {
     lines,
     delivery_kobo: lastQuote ? formatAmountInput(lastQuote.delivery_kobo) : '',
     delivery_days: String(lastQuote?.delivery_days ?? 1),
-    valid_until: addToDate(getToday(), { days: DEFAULT_VALIDITY_DAYS }),
+    valid_until: getDefaultValidity(),
   };
+}
+
+function getDefaultValidity() {
+  return addToDate(getToday(), { days: DEFAULT_VALIDITY_DAYS });
+}
+
+/** Gives a saved draft the current stock of the suggested items, and a date that has not passed. */
+export function refreshQuoteValues(values, suggestions) {
+  const currentItems = suggestions.flatMap(suggestion => suggestion.catalog_items);
+  const lines = values.lines.map(line => ({
+    ...line,
+    catalogItem: currentItems.find(({ id }) => id === line.catalogItem?.id) ?? line.catalogItem,
+  }));
+  const hasExpired = values.valid_until < getToday();
+  return { ...values, lines, valid_until: hasExpired ? getDefaultValidity() : values.valid_until };
 }
 
 /** Offers `catalogItem` at its price. In another unit, the supplier must work out the quantity. */

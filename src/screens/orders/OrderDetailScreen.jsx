@@ -1,5 +1,5 @@
 import { useOrder } from '../../api/orders';
-import { QueryScreen, Section } from '../../components';
+import { getVisibleData, QueryScreen, Section } from '../../components';
 import { ChatButton } from '../chat/ChatButton';
 import { QuoteLinesCard } from '../materials/QuoteLinesCard';
 import { EscrowCard } from '../payments/EscrowCard';
@@ -12,7 +12,7 @@ import { OrderStatusCard } from './OrderStatusCard';
 
 export function OrderDetailScreen({ route }) {
   const query = useOrder(route.params.orderId);
-  const threadId = query.data?.thread_id;
+  const threadId = getVisibleData(query)?.thread_id;
   const chatButton = Boolean(threadId) && <ChatButton threadId={threadId} />;
   return (
     <QueryScreen query={query} headerRight={chatButton} renderFooter={renderPrimaryAction}>
