@@ -7,15 +7,18 @@ import {
   Card,
   ContactRow,
   DetailRow,
+  Divider,
+  getVisibleData,
+  IconLabel,
   QueryScreen,
   RowGroup,
   Section,
   StatusPill,
 } from '../../components';
-import { getVisibleData } from '../../components/screen/StateViews';
 import { formatDate } from '../../utils/dates';
+import { InviteTenantRow } from './InviteTenantRow';
 import { LeaseActions } from './LeaseActions';
-import { describeLeaseStatus, formatRent, getTenantName } from './leaseCopy';
+import { describeLeaseStatus, formatRent, formatUnitAddress, getTenantName } from './leaseCopy';
 import { LeaseNotices } from './LeaseNotices';
 import { RecordRentSheet } from './RecordRentSheet';
 import { RentBalanceCard } from './RentBalanceCard';
@@ -64,16 +67,13 @@ function LeaseDetail({ detail }) {
   const isTenant = useCurrentUser().id === lease.tenant_user_id;
   return (
     <>
-      <RowGroup>
-        {isTenant ? (
+      {isTenant ? (
+        <RowGroup>
           <ContactRow contact={lease.landlord_contact} subtitle="Your contact for this home" />
-        ) : (
-          <ContactRow
-            contact={lease.tenant ?? { name: getTenantName(lease) }}
-            subtitle={lease.tenant ? lease.invite_email : 'Tenant'}
-          />
-        )}
-      </RowGroup>
+        </RowGroup>
+      ) : (
+        <TenantRows lease={lease} />
+      )}
       <LeaseNotices lease={lease} />
       {!lease.is_cancelled && <RentBalanceCard lease={lease} isTenant={isTenant} />}
       {payments.length > 0 && (
@@ -89,9 +89,24 @@ function LeaseDetail({ detail }) {
           <DetailRow label="First day" value={formatDate(lease.start_date)} />
           <DetailRow label="Last day" value={formatDate(lease.end_date)} />
           <DetailRow label="Landlord" value={lease.landlord_name} />
+          <Divider />
+          <IconLabel icon="map-marker-outline" label={formatUnitAddress(lease)} />
         </Card>
       </Section>
       {lease.allowed_actions.includes('edit') && <LeaseActions lease={lease} />}
     </>
+  );
+}
+
+function TenantRows({ lease }) {
+  const canInvite = lease.status !== 'ended' && !lease.tenant && lease.invite_email === '';
+  return (
+    <RowGroup>
+      <ContactRow
+        contact={lease.tenant ?? { name: getTenantName(lease) }}
+        subtitle={lease.tenant ? lease.invite_email : 'Tenant'}
+      />
+      {canInvite && <InviteTenantRow lease={lease} />}
+    </RowGroup>
   );
 }

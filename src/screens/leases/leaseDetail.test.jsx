@@ -99,6 +99,21 @@ test('spreads a part payment over the oldest periods first', async () => {
   expect(await screen.findByText(/^₦.* owed$/)).toHaveTextContent('₦75,000.00 owed');
 });
 
+test('invites a tenant who was entered without an email', async () => {
+  const route = 'PATCH /leases/lease-1';
+  const { server } = await renderLease({
+    detail: buildLeaseDetail({ tenant: undefined, invite_email: '' }),
+    responses: { [route]: {} },
+  });
+  await pressButton(/Invite the tenant/);
+  await fillField("Tenant's email", 'amina@example.com');
+
+  await pressButton('Send invitation');
+
+  await screen.findByText('Invitation sent.');
+  expect(server.getRequests(route)[0].body).toEqual({ invite_email: 'amina@example.com' });
+});
+
 test('warns that revoking an invitation cancels the lease', async () => {
   await renderLease({
     detail: buildLeaseDetail({

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { StyleSheet } from 'react-native';
 
 import { AppText, Card, Column, Icon, IconTile, Row, Touchable } from '../../components';
-import { spacing } from '../../theme';
+import { spacing, TOUCH_TARGET_SIZE } from '../../theme';
 import { formatNaira } from '../../utils/money';
 import { formatCount } from '../../utils/text';
 import { OccupancyBar } from './OccupancyBar';
@@ -93,5 +93,5 @@ const styles = StyleSheet.create({
     gap: spacing.xs,
     paddingVertical: spacing.xs,
   },
-  figure: { minHeight: 48, justifyContent: 'center' },
+  figure: { minHeight: TOUCH_TARGET_SIZE, justifyContent: 'center' },
 });

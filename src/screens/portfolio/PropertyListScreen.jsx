@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 
 import { usePortfolioSummary, useProperties } from '../../api/properties';
+import { useActiveRole } from '../../auth/SessionContext';
 import { IconButton, PagedList, Screen, SearchInput } from '../../components';
 import { formatPropertyCount } from '../team/teamCopy';
 import { ArchiveToggleHeader } from './ArchiveControls';
@@ -16,14 +17,21 @@ const NO_ARCHIVED_PROPERTIES = {
   message: 'A property you archive keeps its history here.',
 };
 
+const EMPTY_PORTFOLIO_MESSAGES = {
+  landlord: 'Add one to track its tenants, rent and repairs, or import your spreadsheet.',
+  manager:
+    'They appear here when a landlord or your team gives you some. You can also add your own.',
+};
+
 export function PortfolioScreen() {
+  const { activeRole } = useActiveRole();
   const summaryQuery = usePortfolioSummary();
   const summary = summaryQuery.data;
   const hasProperties = summary?.property_count > 0;
   return (
     <PropertyList
       listTitle={hasProperties ? formatPropertyCount(summary.property_count) : 'Properties'}
-      emptyMessage="Add one to track its tenants, rent and repairs, or import your spreadsheet."
+      emptyMessage={EMPTY_PORTFOLIO_MESSAGES[activeRole]}
       overviewQuery={summaryQuery}
       overview={
         <>

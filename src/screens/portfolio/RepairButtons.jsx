@@ -9,7 +9,7 @@ export function RepairButtons({ property, unit }) {
   const locationLabel = unit ? `${unit.label}, ${property.address}` : property.address;
   const canReport = property.allowed_actions.includes('report_issue') && !unit?.is_archived;
   return (
-    <Row>
+    <Row align="stretch">
       {canReport && (
         <Button
           label="Report issue"

@@ -2,7 +2,7 @@ import { useWatch } from 'react-hook-form';
 import { z } from 'zod';
 
 import { useSetSpendingLimit } from '../../api/properties';
-import { AmountField, FormSheet, SwitchField, useZodForm } from '../../components';
+import { AmountField, CheckboxField, FormSheet, useZodForm } from '../../components';
 import { formatAmountInput } from '../../utils/money';
 import { createAmountSchema } from '../../utils/schemas';
 
@@ -27,7 +27,7 @@ export function SpendingLimitSheet({ property, onClose }) {
       onSubmit={values => setLimit.mutateAsync({ spending_limit_kobo: values.spending_limit_kobo })}
       onClose={onClose}
     >
-      <SwitchField
+      <CheckboxField
         name="hasLimit"
         label="Ask me about costly jobs"
         hint="Your managers approve the rest."

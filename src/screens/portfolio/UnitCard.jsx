@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 
-import { AppText, Card, Row, StatusPill } from '../../components';
+import { AppText, Card, Column, Row, StatusPill } from '../../components';
 import { LeaseCard } from '../leases/LeaseCard';
 import { getTenantName } from '../leases/leaseCopy';
 
@@ -20,10 +20,11 @@ export function UnitCard({ unit }) {
   }
   return (
     <Card onPress={openUnit}>
-      <Row>
-        <AppText variant="bodyStrong" isFlexible>
-          {unit.label}
-        </AppText>
+      <Row align="flex-start">
+        <Column gap="none" isFlexible>
+          <AppText variant="bodyStrong">{unit.label}</AppText>
+          {!unit.is_archived && <AppText variant="caption">Open it to add a tenant</AppText>}
+        </Column>
         <StatusPill label={unit.is_archived ? 'Archived' : 'Vacant'} />
       </Row>
     </Card>

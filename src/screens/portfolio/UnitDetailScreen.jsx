@@ -1,8 +1,7 @@
 import { useState } from 'react';
 
 import { useArchiveUnit, useRestoreUnit, useUnit } from '../../api/properties';
-import { Button, ListRow, QueryScreen, RowGroup, Section } from '../../components';
-import { getVisibleData } from '../../components/screen/StateViews';
+import { Button, getVisibleData, ListRow, QueryScreen, RowGroup, Section } from '../../components';
 import { LeaseCard } from '../leases/LeaseCard';
 import { getTenantName } from '../leases/leaseCopy';
 import { ArchivedNotice, ArchiveRow } from './ArchiveControls';

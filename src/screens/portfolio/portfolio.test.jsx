@@ -1,4 +1,4 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
 import {
   buildErrorResponse,
@@ -6,6 +6,7 @@ import {
   buildUser,
   fillField,
   pressButton,
+  pressControl,
   renderScreen,
 } from '../../testing';
 import { buildProperty, buildUnit } from '../../testing/buildPortfolio';
@@ -131,14 +132,14 @@ describe('property detail', () => {
     expect(screen.queryByRole('button', { name: /Spending limit|Edit|Archive|Hire/ })).toBeNull();
   });
 
-  test('removes the spending limit when its switch is off', async () => {
+  test('removes the spending limit when its box is cleared', async () => {
     await renderProperty({
       property: buildProperty({ spending_limit_kobo: 5_000_000 }),
       responses: { 'PUT /properties/property-1/spending-limit': ({ body }) => buildProperty(body) },
     });
 
     await pressButton(/Spending limit/);
-    fireEvent(screen.getByLabelText('Ask me about costly jobs'), 'valueChange', false);
+    await pressControl('checkbox', /Ask me about costly jobs/);
     await pressButton('Save');
 
     expect(await screen.findByText('No limit')).toBeOnTheScreen();

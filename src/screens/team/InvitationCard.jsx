@@ -27,8 +27,8 @@ const INVITATION_KINDS = {
 };
 
 /** A received invitation. Accepting it switches to the role whose tabs show what it gave. */
-export function InvitationCard({ invitation }) {
-  const { icon, offer, role } = INVITATION_KINDS[invitation.kind];
+export function InvitationCard({ invitation, onAccept }) {
+  const { icon, role } = INVITATION_KINDS[invitation.kind];
   const { setActiveRole } = useActiveRole();
   const confirm = useConfirmation();
   const toast = useToast();
@@ -41,6 +41,7 @@ export function InvitationCard({ invitation }) {
       onSuccess: () => {
         toast.showSuccess('Invitation accepted.');
         setActiveRole(role);
+        onAccept?.();
       },
     });
   }
@@ -60,7 +61,7 @@ export function InvitationCard({ invitation }) {
       <Row gap="md" align="flex-start">
         <IconTile icon={icon} tone="info" />
         <Column gap="none" isFlexible>
-          <AppText variant="caption">{`${invitation.inviter.name} ${offer}`}</AppText>
+          <AppText variant="caption">{formatOffer(invitation)}</AppText>
           <AppText variant="bodyStrong">{invitation.subject}</AppText>
         </Column>
       </Row>
@@ -77,6 +78,13 @@ export function InvitationCard({ invitation }) {
       </Row>
     </Card>
   );
+}
+
+/** An unnamed org goes by its owner's name, which would otherwise appear twice. */
+function formatOffer({ kind, inviter, subject }) {
+  return inviter.name === subject
+    ? 'You are invited to work with'
+    : `${inviter.name} ${INVITATION_KINDS[kind].offer}`;
 }
 
 function InvitationTerms({

@@ -3,9 +3,11 @@ import { useCurrentUser } from '../../auth/SessionContext';
 import { PagedList, Screen } from '../../components';
 import { InvitationCard } from './InvitationCard';
 
-export function InvitationsScreen() {
+export function InvitationsScreen({ navigation }) {
   const { email } = useCurrentUser();
   const query = useInvitations();
+  // Home shows what the invitation gave, under any others that still need an answer.
+  const openHome = () => navigation.popTo('Tabs', { screen: 'HomeTab' });
   return (
     <Screen isScrollable={false}>
       <PagedList
@@ -16,7 +18,9 @@ export function InvitationsScreen() {
           message: `Expecting one? Ask your landlord or manager to invite ${email}.`,
         }}
         // The key keeps a pending answer from moving to another invitation when the row is recycled.
-        renderItem={({ item }) => <InvitationCard key={item.id} invitation={item} />}
+        renderItem={({ item }) => (
+          <InvitationCard key={item.id} invitation={item} onAccept={openHome} />
+        )}
       />
     </Screen>
   );

@@ -73,7 +73,7 @@ function ScopeFields() {
   return (
     <>
       <PropertyPickerField
-        hint="A property has one manager, so this one replaces any other."
+        hint="They replace any manager these properties have."
         filters={OWNED_FILTERS}
       />
       <Notice

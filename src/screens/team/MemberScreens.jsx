@@ -12,6 +12,13 @@ import { TeamEntryGate } from './TeamEntryGate';
 const accessSchema = z.object({ role: z.string(), property_ids: z.array(z.string()) });
 const invitationSchema = z.object({ email: emailSchema, ...accessSchema.shape });
 
+const NO_PROPERTIES_CONFIRMATION = {
+  title: 'Invite them with no properties?',
+  message: 'They will see nothing until you choose their properties on the Team screen.',
+  confirmLabel: 'Invite anyway',
+  cancelLabel: 'Go back',
+};
+
 export function InviteMemberScreen({ navigation, route }) {
   const { orgId } = route.params;
   const form = useZodForm(invitationSchema, { email: '', role: 'member', property_ids: [] });
@@ -21,6 +28,9 @@ export function InviteMemberScreen({ navigation, route }) {
       form={form}
       submitLabel="Send invitation"
       successMessage="Invitation sent."
+      getConfirmation={values =>
+        values.property_ids.length === 0 ? NO_PROPERTIES_CONFIRMATION : undefined
+      }
       onSubmit={invite.mutateAsync}
       onSuccess={() => navigation.goBack()}
     >

@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useController } from 'react-hook-form';
 
@@ -11,10 +12,10 @@ import {
   Divider,
   ErrorNotice,
   PagedList,
+  PickerField,
   Row,
   SearchInput,
 } from '../../components';
-import { PickerField } from '../../components/form/PickerField';
 import { formatInteger } from '../../utils/decimal';
 import {
   describePropertyParties,
@@ -27,6 +28,7 @@ const NO_PROPERTIES = {
   icon: 'home-city-outline',
   title: 'No properties to choose',
   message: 'Add a property to your portfolio first.',
+  actionLabel: 'Add a property',
 };
 
 /** The form's `property_ids`, chosen from the properties that match `filters`. */
@@ -53,6 +55,7 @@ export function PropertyPickerField({ hint, filters }) {
 }
 
 function PropertyPickerSheet({ filters, selectedIds, onChange, onClose }) {
+  const navigation = useNavigation();
   const [search, setSearch] = useState('');
   const query = useProperties({ ...filters, search });
   const fetchIds = useFetchPropertyIds();
@@ -68,6 +71,11 @@ function PropertyPickerSheet({ filters, selectedIds, onChange, onClose }) {
       { ...filters, search },
       { onSuccess: ids => onChange([...new Set([...selectedIds, ...ids])]) },
     );
+  }
+
+  function openPropertyForm() {
+    onClose();
+    navigation.navigate('PropertyForm');
   }
 
   const header = (
@@ -106,7 +114,7 @@ function PropertyPickerSheet({ filters, selectedIds, onChange, onClose }) {
       <PagedList
         query={query}
         header={header}
-        empty={search ? NO_MATCHING_PROPERTIES : NO_PROPERTIES}
+        empty={search ? NO_MATCHING_PROPERTIES : { ...NO_PROPERTIES, onAction: openPropertyForm }}
         extraData={selectedIds}
         ItemSeparatorComponent={Divider}
         renderItem={({ item }) => (
