@@ -4,6 +4,7 @@ import { useUpdateCurrentUser } from '../../api/account';
 import { useCurrentUser } from '../../auth/SessionContext';
 import { FormScreen, TextField, useZodForm } from '../../components';
 import { createTextSchema } from '../../utils/schemas';
+import { NAME_CHANGE_HINT } from './professionalCopy';
 
 const profileSchema = z.object({
   name: createTextSchema('Enter your name.', 100),
@@ -12,7 +13,8 @@ const profileSchema = z.object({
 
 /** Takes the props of `FormScreen`. `children` appear above the fields. */
 export function ProfileForm({ children, ...screenProps }) {
-  const { name, phone } = useCurrentUser();
+  const { name, phone, professional_profiles: profiles } = useCurrentUser();
+  const isVerified = profiles.some(profile => profile.verification === 'verified');
   const form = useZodForm(profileSchema, { name, phone });
   const updateUser = useUpdateCurrentUser();
   return (
@@ -21,6 +23,7 @@ export function ProfileForm({ children, ...screenProps }) {
       <TextField
         name="name"
         label="Full name"
+        hint={isVerified ? NAME_CHANGE_HINT : undefined}
         autoComplete="name"
         autoCapitalize="words"
         autoCorrect={false}

@@ -18,3 +18,6 @@ export const PROFESSIONAL_COPY = {
 export function formatServiceArea(profile) {
   return `Within ${profile.radius_km} km of ${profile.area_name}`;
 }
+
+export const NAME_CHANGE_HINT =
+  'If you change it, you cannot send quotes until we have checked it against your ID.';
