@@ -72,7 +72,7 @@ func (p *catalogPlanner) planRow(reader *rowReader) api.ImportRow {
 	item := catalog.Item{
 		SupplierID: p.supplierID,
 		Name:       readRequired(reader, itemNameColumn, newTextParser(maxNameLength)),
-		Unit:       readRequired(reader, itemUnitColumn, newTextParser(maxItemUnitLength)),
+		Unit:       catalog.NormalizeUnit(readRequired(reader, itemUnitColumn, newTextParser(maxItemUnitLength))),
 		PriceKobo:  readRequired(reader, priceColumn, parsePrice),
 		Stock:      readRequired(reader, stockColumn, parseStock),
 	}

@@ -11,7 +11,7 @@ import (
 
 const (
 	catalogHeadings = "Item;Unit;Price;Qty\n"
-	cementFile      = catalogHeadings + "CEMENT;Bag;₦10,250.50;1,200\n"
+	cementFile      = catalogHeadings + "CEMENT;Bags;₦10,250.50;1,200\n"
 )
 
 func listCatalogItems(t *testing.T, supplier *testserver.User) []api.CatalogItem {
