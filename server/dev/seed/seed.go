@@ -58,6 +58,7 @@ func SeedIfEmpty(ctx context.Context, server *devserver.Server) {
 		s.createFinishedJobs(monthIndex, flats)
 		server.Clock.Advance(30 * day)
 	}
+	s.completeJob(s.reportJob(s.users.manager, faultyGenerator, &flats[0]), 5)
 	s.createUnconfirmedJob()
 	s.createReceivedOrder(catalogItems)
 	s.createWithdrawal()
