@@ -33,7 +33,7 @@ func RunLedgerAudit(ctx context.Context, db *database.DB) ([]string, error) {
 	return problems, nil
 }
 
-// runDueLedgerAudit goes by the stored result, because a restart resets the scheduler's intervals.
+// runDueLedgerAudit goes by the stored result, because every worker runs the task, and again at each restart.
 func (s *Service) runDueLedgerAudit(ctx context.Context) error {
 	session := s.DB.NewSession(ctx)
 	latest, found, err := findLatestLedgerAudit(session)

@@ -9,6 +9,9 @@ import (
 	"time"
 
 	"github.com/redis/go-redis/v9"
+	"golang.org/x/time/rate"
+
+	"ulofix/server/internal/telemetry"
 )
 
 const (
@@ -24,11 +27,17 @@ type Broker struct {
 	channelName   string
 	queue         chan Event
 	hasLostEvents atomic.Bool
+	failureLog    rate.Sometimes
 }
 
 // NewBroker returns a Broker that reaches the processes with the same namespace.
 func NewBroker(redisClient redis.UniversalClient, namespace string) *Broker {
-	return &Broker{redis: redisClient, channelName: namespace + ":events", queue: make(chan Event, queueCapacity)}
+	return &Broker{
+		redis:       redisClient,
+		channelName: namespace + ":events",
+		queue:       make(chan Event, queueCapacity),
+		failureLog:  rate.Sometimes{Interval: telemetry.RepeatedLogInterval},
+	}
 }
 
 // EnqueueEvent hands event to RunPublisher. It never blocks, so a request never waits for Redis.
@@ -103,7 +112,7 @@ func (b *Broker) publishBatch(events []Event) {
 	}
 	if err := b.sendToRedis(events); err != nil {
 		b.hasLostEvents.Store(true)
-		slog.Warn("events not published; clients refetch when Redis answers", "event_count", len(events), "error", err)
+		b.failureLog.Do(func() { slog.Warn("events not published; clients refetch when Redis answers", "error", err) })
 	}
 }
 

@@ -6,7 +6,11 @@ import (
 	"io"
 	"log/slog"
 	"regexp"
+	"time"
 )
+
+// RepeatedLogInterval spaces the warnings about a failure that recurs many times a second during an outage.
+const RepeatedLogInterval = 10 * time.Second
 
 // emailPattern requires a domain that ends in letters, so it spares module@v1.2.3 in a stack trace.
 var emailPattern = regexp.MustCompile(`[^\s<>"',;:()]+@[^\s<>"',;:()/]+\.\pL{2,}`)

@@ -9,8 +9,10 @@ import (
 
 	"github.com/hibiken/asynq"
 	"github.com/redis/go-redis/v9"
+	"golang.org/x/time/rate"
 
 	"ulofix/server/internal/task"
+	"ulofix/server/internal/telemetry"
 )
 
 const (
@@ -23,8 +25,9 @@ const (
 // Dispatcher enqueues triggered tasks in the background, so a request never waits for Redis.
 // A trigger is kept until Redis accepts it, and the triggers of one task until then become one run.
 type Dispatcher struct {
-	client    *asynq.Client
-	queueName string
+	client     *asynq.Client
+	queueName  string
+	failureLog rate.Sometimes
 
 	mutex          sync.Mutex
 	triggeredTasks map[task.Name]bool
@@ -35,6 +38,7 @@ func NewDispatcher(redisClient redis.UniversalClient, queueName string) *Dispatc
 	return &Dispatcher{
 		client:         asynq.NewClientFromRedisClient(redisClient),
 		queueName:      queueName,
+		failureLog:     rate.Sometimes{Interval: telemetry.RepeatedLogInterval},
 		triggeredTasks: map[task.Name]bool{},
 	}
 }
@@ -78,6 +82,6 @@ func (d *Dispatcher) enqueueTask(ctx context.Context, name task.Name) {
 	}
 	d.TriggerTask(name)
 	if !errors.Is(err, asynq.ErrDuplicateTask) {
-		slog.WarnContext(ctx, "task not enqueued; it runs when Redis answers", "task", name, "error", err)
+		d.failureLog.Do(func() { slog.WarnContext(ctx, "tasks not enqueued; they run when Redis answers", "error", err) })
 	}
 }
