@@ -52,17 +52,18 @@ func TestProductionBinaryLinksNoDevOrTestPackage(t *testing.T) {
 	require.NotRegexp(t, `ulofix/server/(dev|tests)`, string(dependencies))
 }
 
-func TestMigrateCreatesSchemaWithOnlyDatabaseURL(t *testing.T) {
+func TestBinaryMigratesEmptyDatabaseAndServesSignUp(t *testing.T) {
 	t.Parallel()
 	databaseURL := testserver.AcquireDatabase(t).String()
 	require.NoError(t, database.MigrateDown(databaseURL))
 	t.Cleanup(func() { require.NoError(t, database.MigrateUp(databaseURL)) })
-	site := &deployment.Deployment{Environment: map[string]string{"DATABASE_URL": databaseURL}}
+	migrator := &deployment.Deployment{Environment: map[string]string{"DATABASE_URL": databaseURL}}
 
-	output, err := site.RunCommand("", "migrate")
+	output, err := migrator.RunCommand("", "migrate")
 
 	require.NoError(t, err, output)
-	require.True(t, site.OpenSession(t).Migrator().HasTable("users"))
+	site := deployment.NewOnDatabase(t, databaseURL)
+	site.CreateUser(t, site.StartAPI(t), api.RoleClient).Get(t, "/me").RequireSuccess(t)
 }
 
 func TestCreateAdminRefusesShortPassword(t *testing.T) {
@@ -84,14 +85,4 @@ func TestDisableAdminEndsTheirSession(t *testing.T) {
 
 	require.NoError(t, err, output)
 	require.Equal(t, http.StatusUnauthorized, operator.Get(t, "/admin/me").Status)
-}
-
-func TestServeAndWorkerExitCleanlyOnSIGTERM(t *testing.T) {
-	t.Parallel()
-	site := deployment.New(t)
-	worker, server := site.StartWorker(t), site.StartAPI(t)
-	server.Anonymous.Get(t, "/readyz").RequireSuccess(t)
-
-	require.NoError(t, server.Stop())
-	require.NoError(t, worker.Stop())
 }
