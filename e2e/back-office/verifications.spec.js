@@ -1,4 +1,4 @@
-import { expect, getButton, getField } from '../support';
+import { expect, getButton, getField, uploadPhoto } from '../support';
 import { getToast, test } from '../support/backOffice';
 import { expectNoViolations } from './accessibility';
 import { createUniqueName } from './builders';
@@ -27,6 +27,28 @@ test('an admin views an ID and verifies the artisan', async ({ api, openBackOffi
 
   await expect(getToast(page)).toHaveText(`${artisan.name} is verified.`);
   expect(await getProfile(artisan)).toMatchObject({ verification: 'verified' });
+});
+
+test('an ID that was replaced during the review is not verified', async ({
+  api,
+  openBackOffice,
+}) => {
+  const { artisan, page } = await openArtisan({ api, openBackOffice }, 'pending');
+  await getButton(page, 'Verify').click();
+  const { trades, lat, lng } = await getProfile(artisan);
+  const documentId = await uploadPhoto(artisan, 'id_document');
+  await artisan.put('/me/professional-profiles/artisan', {
+    trades,
+    lat,
+    lng,
+    radius_km: 5,
+    document_ids: [documentId],
+  });
+
+  await getButton(page, 'Verify professional').click();
+
+  await expect(getToast(page)).toContainText('has changed since you opened it');
+  await expect(page.getByRole('dialog')).toHaveCount(0);
 });
 
 for (const { status, action, confirmation } of [
