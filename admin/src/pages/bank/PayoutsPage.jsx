@@ -15,10 +15,10 @@ import { GatewayNotice } from './GatewayNotice';
 import { PayoutActions } from './PayoutActions';
 
 const SHARED_COLUMNS = [
-  { header: 'Bank', renderCell: payout => payout.bank_account.bank_name },
   {
-    header: 'Account number',
+    header: 'Bank account',
     renderCell: payout => <span className="identifier">{payout.bank_account.account_number}</span>,
+    renderDetail: payout => payout.bank_account.bank_name,
   },
   createAmountColumn('Amount', payout => payout.amount_kobo),
   createTimeColumn('Requested', payout => payout.created_at),
