@@ -22,8 +22,15 @@ import (
 	"ulofix/server/internal/telemetry"
 )
 
+type processKind int
+
+const (
+	apiProcess processKind = iota
+	workerProcess
+)
+
 func serveAPI(ctx context.Context) error {
-	return runApplication(ctx, func(ctx context.Context, application *app.App, settings config.Config) error {
+	return runApplication(ctx, apiProcess, func(ctx context.Context, application *app.App, settings config.Config) error {
 		listener, err := net.Listen("tcp", net.JoinHostPort(settings.HTTP.Host, strconv.Itoa(settings.HTTP.Port)))
 		if err != nil {
 			return fmt.Errorf("listen on HOST and PORT: %w", err)
@@ -34,14 +41,14 @@ func serveAPI(ctx context.Context) error {
 }
 
 func runWorker(ctx context.Context) error {
-	return runApplication(ctx, func(ctx context.Context, application *app.App, settings config.Config) error {
+	return runApplication(ctx, workerProcess, func(ctx context.Context, application *app.App, settings config.Config) error {
 		slog.InfoContext(ctx, "worker started", "queue", settings.RedisNamespace)
 		return application.RunWorker(ctx)
 	})
 }
 
 // runApplication serves metrics and calls run, until SIGINT or SIGTERM.
-func runApplication(ctx context.Context, run func(context.Context, *app.App, config.Config) error) error {
+func runApplication(ctx context.Context, kind processKind, run func(context.Context, *app.App, config.Config) error) error {
 	settings, settingsError := config.Load()
 	bankAccount, bankAccountError := banktransfer.LoadAccount()
 	if err := errors.Join(settingsError, bankAccountError); err != nil {
@@ -49,6 +56,7 @@ func runApplication(ctx context.Context, run func(context.Context, *app.App, con
 	}
 
 	clock := clockwork.NewRealClock()
+	settings.Database.ShouldReusePlans = kind == apiProcess
 	db, err := database.Open(settings.Database, clock)
 	if err != nil {
 		return err

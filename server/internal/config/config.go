@@ -13,6 +13,9 @@ const minSecretLength = 32
 type Database struct {
 	URL            string `env:"DATABASE_URL,notEmpty"`
 	MaxConnections int    `env:"DATABASE_MAX_CONNECTIONS" envDefault:"16"`
+	// ShouldReusePlans makes each connection plan a statement once, whatever its parameters. It suits
+	// the API, whose lists take longer to plan than to run, and not the worker, whose sweeps depend on a date.
+	ShouldReusePlans bool
 }
 
 // SMTP is the server through which every email is sent.

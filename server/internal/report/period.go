@@ -4,9 +4,12 @@ import (
 	"errors"
 	"fmt"
 
+	"github.com/samber/lo"
+
 	"ulofix/server/api"
 	"ulofix/server/internal/apperror"
 	"ulofix/server/internal/calendar"
+	"ulofix/server/internal/database"
 )
 
 const (
@@ -47,11 +50,11 @@ func (p period) getLastDay() calendar.Date { return p[len(p)-1].AddMonths(1).Add
 // and the one parameter that says whose records to read.
 func (p period) buildParameters(scopeName string, scopeValue any) map[string]any {
 	return map[string]any{
-		scopeName:     scopeValue,
-		"first_day":   p[0],
-		"last_day":    p.getLastDay(),
-		"month_count": len(p),
-		"start_at":    p[0].GetStartInstant(),
-		"end_at":      p.getLastDay().AddDays(1).GetStartInstant(),
+		scopeName:    scopeValue,
+		"first_day":  p[0],
+		"last_day":   p.getLastDay(),
+		"first_days": database.TextArray[string](lo.Map(p, func(month calendar.Date, _ int) string { return month.String() })),
+		"start_at":   p[0].GetStartInstant(),
+		"end_at":     p.getLastDay().AddDays(1).GetStartInstant(),
 	}
 }

@@ -19,8 +19,7 @@ const escrowMonthsSQL = `,
 		SELECT to_char(first_day, 'YYYY-MM') AS month,
 			first_day AT TIME ZONE 'Africa/Lagos' AS start_at,
 			(first_day + interval '1 month') AT TIME ZONE 'Africa/Lagos' AS end_at
-		FROM generate_series(0, @month_count - 1) AS month_index,
-			LATERAL (SELECT CAST(@first_day AS date) + make_interval(months => month_index) AS first_day) AS days
+		FROM unnest(CAST(@first_days AS timestamp[])) AS first_day
 	),
 	escrow_months AS (
 		SELECT escrows.id AS escrow_id, escrows.job_id, escrows.ref_type, escrows.payee_id, jobs.property_id, jobs.category,

@@ -37,7 +37,7 @@ type Server struct {
 func New(t testing.TB) *Server {
 	t.Helper()
 	return startServer(t, devserver.Options{
-		Database:       config.Database{URL: AcquireDatabase(t).String(), MaxConnections: maxDatabaseConnections},
+		Database:       config.Database{URL: AcquireDatabase(t).String(), MaxConnections: maxDatabaseConnections, ShouldReusePlans: true},
 		RedisURL:       devdatabase.GetRedisURL(),
 		RedisNamespace: "test-" + rand.Text(),
 		MediaDirectory: t.TempDir(),
