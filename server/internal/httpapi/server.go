@@ -3,6 +3,7 @@ package httpapi
 import (
 	"time"
 
+	"github.com/goccy/go-json"
 	"github.com/gofiber/fiber/v3"
 	"github.com/gofiber/fiber/v3/middleware/cors"
 	recoverer "github.com/gofiber/fiber/v3/middleware/recover"
@@ -34,6 +35,7 @@ func NewServer(handler *Handler, settings config.HTTP) (*fiber.App, error) {
 		DisablePreParseMultipartForm: true,
 		DisableHeadAutoRegister:      true,
 		ErrorHandler:                 writeError,
+		JSONEncoder:                  json.Marshal,
 		TrustProxy:                   true,
 		TrustProxyConfig:             fiber.TrustProxyConfig{Proxies: settings.TrustedProxies},
 		ProxyHeader:                  "X-Real-IP",
