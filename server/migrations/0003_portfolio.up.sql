@@ -63,7 +63,8 @@ UNION ALL
     SELECT orgs.owner_user_id, properties.id, 'org_owner', true
     FROM properties
     JOIN orgs ON orgs.id = properties.manager_org_id
-    WHERE orgs.owner_user_id IS DISTINCT FROM properties.owner_user_id
+    -- Without IS NOT NULL the planner assumes that the orgs manage every property between them.
+    WHERE manager_org_id IS NOT NULL AND orgs.owner_user_id IS DISTINCT FROM properties.owner_user_id
 UNION ALL
     SELECT user_id, property_id, org_members.role, org_members.role = 'manager'
     FROM property_assignments

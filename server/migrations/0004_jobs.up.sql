@@ -27,7 +27,8 @@ CREATE TABLE jobs (
     escrow_id uuid,
     created_at timestamptz NOT NULL
 );
-CREATE INDEX jobs_open_index ON jobs (created_at DESC, id DESC, lat, lng) WHERE status IN ('open', 'quoted');
+CREATE INDEX jobs_open_index ON jobs (category, created_at DESC, id DESC, lat, lng) INCLUDE (occupant_id, property_id)
+    WHERE status IN ('open', 'quoted');
 CREATE INDEX ON jobs (occupant_id, created_at, id) WHERE occupant_id IS NOT NULL;
 CREATE INDEX ON jobs (property_id, created_at, id) WHERE property_id IS NOT NULL;
 CREATE INDEX jobs_active_property_index ON jobs (property_id, created_at, id) WHERE property_id IS NOT NULL
@@ -65,6 +66,7 @@ CREATE TABLE quotes (
 CREATE INDEX ON quotes (job_id, artisan_id, created_at);
 CREATE INDEX ON quotes (artisan_id, created_at, job_id);
 CREATE INDEX ON quotes (valid_until) WHERE status = 'sent';
+CREATE INDEX ON quotes (pay_supplier) WHERE status = 'sent' AND pay_supplier;
 CREATE UNIQUE INDEX quotes_one_accepted_key ON quotes (job_id) WHERE status = 'accepted';
 CREATE UNIQUE INDEX quotes_one_sent_key ON quotes (job_id, artisan_id) WHERE status = 'sent';
 ALTER TABLE jobs ADD FOREIGN KEY (accepted_quote_id) REFERENCES quotes;

@@ -39,20 +39,20 @@ CREATE INDEX ON threads (property_id) WHERE property_id IS NOT NULL;
 
 -- The one definition of who may read and write a thread. A user with two parts has two rows.
 CREATE VIEW thread_members AS
-    SELECT id AS thread_id, professional_id AS user_id FROM threads
+    SELECT id AS thread_id, professional_id AS user_id, last_sequence_number, updated_at FROM threads
 UNION ALL
-    SELECT id, buyer_id FROM threads WHERE buyer_id IS NOT NULL
+    SELECT id, buyer_id, last_sequence_number, updated_at FROM threads WHERE buyer_id IS NOT NULL
 UNION ALL
     -- An occupant who raised the job always keeps it. Another loses it if their lease's dates change.
-    SELECT id, occupant_id
+    SELECT id, occupant_id, last_sequence_number, updated_at
     FROM threads
     WHERE occupant_id = requester_id OR (occupant_id = payer_id AND occupant_id =
         (SELECT jobs.occupant_id FROM escrows JOIN jobs ON jobs.id = escrows.job_id WHERE escrows.id = threads.id))
 UNION ALL
-    SELECT id, user_id
+    SELECT id, user_id, last_sequence_number, updated_at
     FROM threads
     JOIN property_access USING (property_id)
-    WHERE is_approver OR user_id = requester_id;
+    WHERE threads.property_id IS NOT NULL AND (is_approver OR user_id = requester_id);
 
 CREATE TABLE messages (
     id uuid PRIMARY KEY,

@@ -58,11 +58,15 @@ var threadKeyset = database.Keyset[threadRow, time.Time]{
 	GetPosition: func(row threadRow) (time.Time, uuid.UUID) { return row.UpdatedAt, row.ID },
 }
 
+var membershipKeyset = database.Keyset[threadRow, time.Time]{KeyColumn: "updated_at", IDColumn: "thread_id", Descending: true}
+
 // ListThreads returns the threads of which userID is a member, latest activity first.
 func (s *Service) ListThreads(ctx context.Context, userID uuid.UUID, params api.ListThreadsParams) (api.ThreadPage, error) {
-	query := selectThreads(s.DB.NewSession(ctx), userID).
-		Where("threads.id IN (SELECT thread_id FROM thread_members WHERE user_id = ?)", userID)
-	rows, nextCursor, err := database.FindPage(query, database.NewPageRequest(params.Cursor, params.Limit), threadKeyset)
+	session, page := s.DB.NewSession(ctx), database.NewPageRequest(params.Cursor, params.Limit)
+	// The memberships are paged first, so that the joins run for one page and not for every thread.
+	memberships := session.Table("thread_members").Select("thread_id").Where("user_id = ?", userID).Group("updated_at, thread_id")
+	query := selectThreads(session, userID).Where("threads.id = ANY(ARRAY(?))", database.LimitToPage(memberships, page, membershipKeyset))
+	rows, nextCursor, err := database.FindPage(query, page, threadKeyset)
 	threads := lo.Map(rows, func(row threadRow, _ int) api.Thread { return s.describeThread(row) })
 	return api.ThreadPage{Items: threads, NextCursor: nextCursor}, err
 }

@@ -3,6 +3,7 @@ package chat
 import (
 	"context"
 	"fmt"
+	"strconv"
 
 	"github.com/google/uuid"
 
@@ -24,15 +25,17 @@ const unreadMessagesSQL = `
 	WHERE unread.thread_id = threads.id AND unread.sender_id <> viewer.id
 		AND unread.sequence_number > coalesce(thread_reads.sequence_number, 0)`
 
-const countUnreadSQL = `
+// memberThreadsSQL selects each thread of @user_id once.
+const memberThreadsSQL = "SELECT DISTINCT thread_id AS id, last_sequence_number FROM thread_members WHERE user_id = @user_id"
+
+var countUnreadSQL = `
 	SELECT (SELECT count(*) FROM (@notifications) AS counted) AS notification_count, count(*) AS message_count
 	FROM (
-		SELECT FROM threads
+		SELECT FROM (` + memberThreadsSQL + `) AS threads
 		JOIN users AS viewer ON viewer.id = @user_id` + readPositionJoin + `
 		CROSS JOIN LATERAL (` + unreadMessagesSQL + `) AS unread_messages
-		WHERE threads.id IN (SELECT thread_id FROM thread_members WHERE user_id = @user_id)
-			AND threads.last_sequence_number > coalesce(thread_reads.sequence_number, 0)
-		LIMIT @max_count
+		WHERE threads.last_sequence_number > coalesce(thread_reads.sequence_number, 0)
+		LIMIT ` + strconv.Itoa(maxUnreadCount) + `
 	) AS counted`
 
 const advanceReadPositionSQL = `
@@ -47,7 +50,6 @@ func (s *Service) GetUnreadCounts(ctx context.Context, userID uuid.UUID) (api.Un
 	err := session.Raw(countUnreadSQL, map[string]any{
 		"notifications": notification.SelectUnread(session, userID).Limit(maxUnreadCount),
 		"user_id":       userID,
-		"max_count":     maxUnreadCount,
 	}).Scan(&counts).Error
 	if err != nil {
 		return counts, fmt.Errorf("count unread items of user %s: %w", userID, err)

@@ -12,7 +12,6 @@ import (
 	"ulofix/server/internal/apperror"
 	"ulofix/server/internal/database"
 	"ulofix/server/internal/geo"
-	"ulofix/server/internal/property"
 )
 
 // ErrNotFound reports a job that is absent or not visible to the caller.
@@ -82,16 +81,11 @@ func GetJob(session *database.Session, jobID uuid.UUID) (*Job, error) {
 // LockJob locks the job's property against changes of access, then the job. The job's lock also
 // guards its quotes, change orders, checkout, advances, questions and visits.
 func LockJob(tx *database.Session, jobID uuid.UUID) (*Job, error) {
-	unlocked, err := database.GetRow[Job](tx.Select("property_id").Where("id = ?", jobID), ErrNotFound)
-	if err != nil {
-		return nil, err
-	}
-	if unlocked.PropertyID != nil {
-		if _, err := property.LockPropertyForShare(tx, *unlocked.PropertyID); err != nil {
-			return nil, err
-		}
-	}
-	return database.GetRow[Job](tx.Clauses(database.ForUpdate).Where("id = ?", jobID), ErrNotFound)
+	// PostgreSQL evaluates the condition, which locks the property, before it locks the row.
+	return database.GetRow[Job](tx.Raw(`
+		SELECT * FROM jobs
+		WHERE id = ? AND (property_id IS NULL OR EXISTS (SELECT FROM properties WHERE id = jobs.property_id FOR SHARE))
+		FOR NO KEY UPDATE`, jobID), ErrNotFound)
 }
 
 func (j *Job) getPoint() geo.Point { return geo.Point{Lat: j.Lat, Lng: j.Lng} }

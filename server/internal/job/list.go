@@ -75,13 +75,11 @@ func selectClientPositions(session *database.Session, params api.ListJobsParams,
 // selectPortfolioPositions reads at most one page from each property, however long its history is.
 func selectPortfolioPositions(session *database.Session, userID uuid.UUID, params api.ListJobsParams, page database.PageRequest) *gorm.DB {
 	propertyPositions := selectClientPositions(session, params, page).Where("jobs.property_id = property_access.property_id")
-	query := session.Table("property_access CROSS JOIN LATERAL (?) AS latest", propertyPositions).
-		Select("latest.*").
-		Where("property_access.user_id = ?", userID)
+	query := session.Table("property_access").Where("property_access.user_id = ?", userID)
 	if params.PropertyID != nil {
 		query = query.Where("property_access.property_id = ?", params.PropertyID)
 	}
-	return database.LimitToPage(query, page, buildSummaryKeyset("latest.listed_at", "latest.job_id"))
+	return mergeLatestPositions(query, propertyPositions, page)
 }
 
 // selectQuotedPositions lists each job at the time of the artisan's latest quote on it.

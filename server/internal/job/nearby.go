@@ -29,9 +29,9 @@ func (s *Service) ListNearbyJobs(ctx context.Context, userID uuid.UUID, params a
 	// As one OR, the invitations would keep jobs_open_index from filtering by lat and lng.
 	page := database.NewPageRequest(params.Cursor, params.Limit)
 	query := joinSummaries(session, userID,
-		filterByServiceArea(selectQuotablePositions(session, userID, trades, page), profile),
-		selectQuotablePositions(session, userID, trades, page).
-			Where("jobs.id = ANY(ARRAY(SELECT job_id FROM job_invitations WHERE artisan_id = ?))", userID),
+		selectInEachTrade(session, filterByServiceArea(selectQuotablePositions(session, userID, page), profile), trades, page),
+		selectQuotablePositions(session, userID, page).
+			Where("jobs.id = ANY(ARRAY(SELECT job_id FROM job_invitations WHERE artisan_id = ?)) AND jobs.category = ANY(?)", userID, trades),
 	).Select(publicSummaryColumns + ", jobs.lat, jobs.lng, own_quote.total_kobo AS amount_kobo")
 
 	rows, nextCursor, err := findSummaryRows(query, page)
@@ -42,10 +42,16 @@ func (s *Service) ListNearbyJobs(ctx context.Context, userID uuid.UUID, params a
 	return api.JobSummaryPage{Items: items, NextCursor: nextCursor}, err
 }
 
+// selectInEachTrade merges one page of positions from each trade's own range of jobs_open_index.
+func selectInEachTrade(session *database.Session, positions *gorm.DB, trades database.TextArray[api.Trade], page database.PageRequest) *gorm.DB {
+	query := session.Table("unnest(CAST(? AS text[])) AS trade", trades)
+	return mergeLatestPositions(query, positions.Where("jobs.category = trade"), page)
+}
+
 // selectQuotablePositions leaves out the jobs in which artisanID is on the client's side.
-func selectQuotablePositions(session *database.Session, artisanID uuid.UUID, trades database.TextArray[api.Trade], page database.PageRequest) *gorm.DB {
+func selectQuotablePositions(session *database.Session, artisanID uuid.UUID, page database.PageRequest) *gorm.DB {
 	return selectJobPositions(session, api.SideProfessional, page).
-		Where(isOpenSQL+" AND jobs.category = ANY(?) AND jobs.occupant_id IS DISTINCT FROM ?", trades, artisanID).
+		Where(isOpenSQL+" AND jobs.occupant_id IS DISTINCT FROM ?", artisanID).
 		Where("(jobs.property_id IN (SELECT property_id FROM property_access WHERE user_id = ?)) IS NOT TRUE", artisanID)
 }
 

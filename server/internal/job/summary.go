@@ -53,6 +53,12 @@ func selectJobPositions(session *database.Session, side api.Side, page database.
 	return database.LimitToPage(session.Table("jobs").Select(columns), page, buildSummaryKeyset("jobs.created_at", "jobs.id"))
 }
 
+// mergeLatestPositions runs positions for each row of query, and keeps one page of all that it selects.
+func mergeLatestPositions(query, positions *gorm.DB, page database.PageRequest) *gorm.DB {
+	query = query.Select("latest.*").Joins("CROSS JOIN LATERAL (?) AS latest", positions)
+	return database.LimitToPage(query, page, buildSummaryKeyset("latest.listed_at", "latest.job_id"))
+}
+
 // joinSummaries merges the positions of branches and joins their jobs and the latest quotes of userID.
 func joinSummaries(session *database.Session, userID uuid.UUID, branches ...*gorm.DB) *gorm.DB {
 	union := strings.Join(slices.Repeat([]string{"(?)"}, len(branches)), " UNION ")
