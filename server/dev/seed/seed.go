@@ -16,6 +16,7 @@ import (
 	"ulofix/server/internal/admin"
 	"ulofix/server/internal/calendar"
 	"ulofix/server/internal/httpapi"
+	"ulofix/server/internal/money"
 	"ulofix/server/internal/user"
 )
 
@@ -52,7 +53,7 @@ func SeedIfEmpty(ctx context.Context, server *devserver.Server) {
 	server.Clock.Advance(-(historyMonthCount*30 + 9) * day)
 
 	s.createUsers()
-	flats := s.createPortfolio()
+	flats, unpaidLease := s.createPortfolio()
 	catalogItems := s.createCatalog()
 	for monthIndex := range historyMonthCount {
 		s.createFinishedJobs(monthIndex, flats)
@@ -69,6 +70,9 @@ func SeedIfEmpty(ctx context.Context, server *devserver.Server) {
 	s.createJobWithSupplierPayment(catalogItems)
 
 	server.Clock.Advance(day)
+	// These two fill the landlord's statement for the current month.
+	s.recordRent(unpaidLease, 300_000*money.Naira, s.getToday())
+	s.completeJob(s.reportJob(s.users.manager, leakingSink.withTitle("Washbasin is leaking"), &flats[1]), 5)
 	s.createQuotedJob()
 	s.createTenantJobs(flats[0])
 	s.createOpenRequests(catalogItems)
