@@ -2,9 +2,6 @@ import { useApiMutation, useApiQuery, usePagedQuery } from './queries';
 
 /** @typedef {import('./schema').components['schemas']} Schemas */
 
-// A form copies its prices and stocks once, so they must not come from an earlier visit.
-const UNCACHED_OPTIONS = { gcTime: 0, meta: { isPersisted: false } };
-
 /**
  * Lists the catalogue of `supplierId`, or the user's own without one.
  * @returns {import('@tanstack/react-query').UseInfiniteQueryResult<Schemas['CatalogItem'][]>}
@@ -25,7 +22,6 @@ export function useCatalogItem(itemId) {
     queryKey: ['catalog', 'detail', itemId],
     url: '/catalog-items/{id}',
     path: { id: itemId },
-    ...UNCACHED_OPTIONS,
   });
 }
 
@@ -35,7 +31,6 @@ export function useCatalogSuggestions(requestId) {
     queryKey: ['catalog', 'suggestions', requestId],
     url: '/material-requests/{id}/suggestions',
     path: { id: requestId },
-    ...UNCACHED_OPTIONS,
   });
 }
 

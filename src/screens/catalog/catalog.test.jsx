@@ -1,4 +1,4 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 
 import {
   buildErrorResponse,
@@ -78,6 +78,35 @@ test('a quick price edit does not send the stock', async () => {
 
   await screen.findByText('Item saved.');
   expect(server.getRequests(UPDATE_ROUTE)[0].body).toEqual({ price_kobo: 980_000 });
+});
+
+describe('when the stock changes on the server during a price edit', () => {
+  async function renderRefreshedEdit() {
+    const { server, platform } = await renderAsSupplier(EditCatalogItemScreen);
+    await fillField('Price', '9,800');
+    server.setResponse('GET /catalog-items/item-1', buildCatalogItem({ stock: 3 }));
+    act(() => platform.network.setOnline(false));
+    act(() => platform.network.setOnline(true));
+    await screen.findByDisplayValue('3');
+    return server;
+  }
+
+  test('sends only the price', async () => {
+    const server = await renderRefreshedEdit();
+
+    await pressButton('Save');
+
+    await screen.findByText('Item saved.');
+    expect(server.getRequests(UPDATE_ROUTE)[0].body).toEqual({ price_kobo: 980_000 });
+  });
+
+  test('still asks before discarding the edit', async () => {
+    await renderRefreshedEdit();
+
+    await pressButton('Back');
+
+    expect(await screen.findByText('Discard your changes?')).toBeOnTheScreen();
+  });
 });
 
 test('removes the photo of an item', async () => {

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useEffect } from 'react';
 import { z } from 'zod';
 
 import { useCreateCatalogItem, useUpdateCatalogItem } from '../../api/catalog';
@@ -33,22 +33,29 @@ export function useNewItemForm({ name = '', unit = '' } = {}) {
 
 /** Returns the `form` and `onSubmit` props of a form that edits `item`. */
 export function useEditItemForm(item) {
-  const [initialItem] = useState(item);
   const updateItem = useUpdateCatalogItem(item.id);
-  const form = useZodForm(itemSchema, {
+  const form = useZodForm(itemSchema, toItemValues(item));
+
+  // `item` may be a cached copy at first. Fields that the user has not changed follow the server's.
+  useEffect(() => form.reset(toItemValues(item), { keepDirtyValues: true }), [form, item]);
+
+  return { form, onSubmit: values => updateItem.mutateAsync(pickChanges(values, item)) };
+}
+
+function toItemValues(item) {
+  return {
     name: item.name,
     unit: item.unit,
     price_kobo: formatAmountInput(item.price_kobo),
     stock: String(item.stock),
     photo_id: item.photo ? [toPhotoValue(item.photo)] : [],
-  });
-  return { form, onSubmit: values => updateItem.mutateAsync(pickChanges(values, initialItem)) };
+  };
 }
 
-/** An untouched stock is not sent, because a checkout may have reserved some since the form opened. */
-function pickChanges({ photo_id: photoId, ...values }, initialItem) {
-  const changes = Object.entries(values).filter(([name, value]) => value !== initialItem[name]);
-  const isPhotoChanged = photoId !== initialItem.photo?.id;
+/** An untouched stock is not sent, because a checkout may have reserved some since `item` was fetched. */
+function pickChanges({ photo_id: photoId, ...values }, item) {
+  const changes = Object.entries(values).filter(([name, value]) => value !== item[name]);
+  const isPhotoChanged = photoId !== item.photo?.id;
   return {
     ...Object.fromEntries(changes),
     ...(isPhotoChanged && (photoId ? { photo_id: photoId } : { remove_photo: true })),

@@ -131,7 +131,7 @@ function describeGap({ line, coverage }) {
   ];
 }
 
-function QuotedLine({ line, coverage }) {
+function QuotedLine({ requestedItem, line, coverage }) {
   return (
     <>
       {coverage !== 'full' && (
@@ -142,9 +142,11 @@ function QuotedLine({ line, coverage }) {
       {line?.in_stock && (
         <>
           <Amount kobo={line.total_kobo} />
-          <AppText variant="caption" color="text">
-            {line.name}
-          </AppText>
+          {line.name !== requestedItem.name && (
+            <AppText variant="caption" color="text">
+              {line.name}
+            </AppText>
+          )}
           <AppText variant="caption">{formatLinePrice(line)}</AppText>
         </>
       )}

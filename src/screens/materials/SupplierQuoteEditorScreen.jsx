@@ -31,11 +31,13 @@ import {
 export function SupplierQuoteEditorScreen({ route }) {
   const requestQuery = useMaterialRequest(route.params.requestId);
   const suggestionsQuery = useCatalogSuggestions(route.params.requestId);
+  // A form that began from cached prices begins again from current ones. Autosave keeps any edits.
+  const formKey = suggestionsQuery.isFetchedAfterMount ? 'current' : 'cached';
   return (
     <QueryGate query={requestQuery}>
       {request => (
         <QueryGate query={suggestionsQuery}>
-          {({ items }) => <QuoteForm request={request} suggestions={items} />}
+          {({ items }) => <QuoteForm key={formKey} request={request} suggestions={items} />}
         </QueryGate>
       )}
     </QueryGate>

@@ -12,7 +12,7 @@ import {
   Row,
 } from '../../components';
 import { usePlatform } from '../../platform/PlatformContext';
-import { addToDate, formatDateTime, formatDay, toPlainDate } from '../../utils/dates';
+import { addToDate, formatDateTime, formatDay, getToday, toPlainDate } from '../../utils/dates';
 
 export function OrderDeliveryCard({ order }) {
   const dates = listDeliveryDates(order);
@@ -38,13 +38,17 @@ export function OrderDeliveryCard({ order }) {
 function listDeliveryDates({ status, escrow, delivery_days, dispatched_at, delivered_at }) {
   const isAwaitingDelivery = status === 'paid' || status === 'dispatched';
   return [
-    isAwaitingDelivery && {
-      label: 'Due',
-      value: formatDay(addToDate(toPlainDate(escrow.funded_at), { days: delivery_days })),
-    },
+    isAwaitingDelivery && describeDueDate(escrow.funded_at, delivery_days),
     dispatched_at && { label: 'Dispatched', value: formatDateTime(dispatched_at) },
     delivered_at && { label: 'Delivered', value: formatDateTime(delivered_at) },
   ].filter(Boolean);
+}
+
+function describeDueDate(paidAt, dayCount) {
+  const dueDate = addToDate(toPlainDate(paidAt), { days: dayCount });
+  return dueDate < getToday()
+    ? { label: 'Was due', value: formatDay(dueDate), color: 'danger' }
+    : { label: 'Due', value: formatDay(dueDate) };
 }
 
 /** The map loads only on request, to save mobile data. */
