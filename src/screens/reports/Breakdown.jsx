@@ -1,8 +1,8 @@
 import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { Amount, AppText, Button, Column, ListRow, Row, RowGroup } from '../../components';
-import { colors, radii } from '../../theme';
+import { ProportionBar } from '../../components/ProportionBar';
 
 const INITIAL_ROW_COUNT = 12;
 
@@ -10,16 +10,11 @@ const INITIAL_ROW_COUNT = 12;
 export function Breakdown({ rows, color }) {
   const [isExpanded, setIsExpanded] = useState(false);
   const visibleRows = isExpanded ? rows : rows.slice(0, INITIAL_ROW_COUNT);
-  const maxKobo = Math.max(1, ...rows.map(row => row.amountKobo));
+  const maxKobo = Math.max(...rows.map(row => row.amountKobo));
   return (
     <RowGroup>
       {visibleRows.map(row => (
-        <BreakdownRow
-          key={row.key}
-          row={row}
-          color={color}
-          percentage={(100 * row.amountKobo) / maxKobo}
-        />
+        <BreakdownRow key={row.key} row={row} color={color} maxKobo={maxKobo} />
       ))}
       {visibleRows.length < rows.length && (
         <Button
@@ -32,7 +27,7 @@ export function Breakdown({ rows, color }) {
   );
 }
 
-function BreakdownRow({ row, color, percentage }) {
+function BreakdownRow({ row, color, maxKobo }) {
   return (
     <ListRow accessible onPress={row.onPress}>
       <Column gap="xs">
@@ -42,9 +37,7 @@ function BreakdownRow({ row, color, percentage }) {
           </AppText>
           <Amount kobo={row.amountKobo} />
         </Row>
-        <View style={styles.bar}>
-          <View style={[styles.bar, { width: `${percentage}%`, backgroundColor: colors[color] }]} />
-        </View>
+        <ProportionBar value={row.amountKobo} total={maxKobo} color={color} />
         <AppText variant="caption">{row.caption}</AppText>
       </Column>
     </ListRow>
@@ -53,5 +46,4 @@ function BreakdownRow({ row, color, percentage }) {
 
 const styles = StyleSheet.create({
   label: { flexShrink: 1 },
-  bar: { height: 6, borderRadius: radii.pill, backgroundColor: colors.surfaceMuted },
 });

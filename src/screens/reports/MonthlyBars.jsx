@@ -31,7 +31,6 @@ export function MonthlyBars({ months, color, width, height }) {
         dependentAxis
         tickCount={4}
         tickFormat={formatAxisAmount}
-
         style={amountAxisStyle}
       />
       <VictoryAxis

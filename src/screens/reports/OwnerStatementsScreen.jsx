@@ -2,17 +2,18 @@ import { useState } from 'react';
 
 import { usePropertyOwners } from '../../api/reports';
 import {
+  AppText,
   Avatar,
   Card,
   Column,
-  AppText,
   DocumentButton,
   PagedList,
   Row,
   Screen,
   Select,
 } from '../../components';
-import { formatCount, joinParts } from '../../utils/text';
+import { joinParts } from '../../utils/text';
+import { formatPropertyCount } from '../team/teamCopy';
 import { getCurrentMonth, listMonthOptions } from './months';
 
 const MAX_SLUG_LENGTH = 40;
@@ -40,7 +41,7 @@ export function OwnerStatementsScreen({ navigation }) {
           icon: 'file-document-outline',
           title: 'No statements yet',
           message: 'Add a property to get a monthly statement for its owner.',
-          actionLabel: 'Add property',
+          actionLabel: 'Add a property',
           onAction: () => navigation.navigate('PropertyForm'),
         }}
       />
@@ -64,7 +65,7 @@ function OwnerCard({ owner, month }) {
           <AppText variant="bodyStrong">{owner.name}</AppText>
           <AppText variant="caption">
             {joinParts(
-              formatCount(owner.property_count, 'property', 'properties'),
+              formatPropertyCount(owner.property_count),
               owner.is_offplatform && 'Not on Ulofix',
             )}
           </AppText>

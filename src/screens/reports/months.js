@@ -16,7 +16,7 @@ export function getCurrentMonth() {
   return formatMonth(getToday(), MONTH_FORMAT);
 }
 
-export function addMonths(month, monthCount) {
+function addMonths(month, monthCount) {
   return moment.utc(month).add(monthCount, 'months').format(MONTH_FORMAT);
 }
 
