@@ -22,19 +22,39 @@ test('a dispute shows its evidence, quote, timeline and chat on one page', async
   await expectNoViolations(page);
 });
 
-test('the split is previewed only for a refund within the balance', async ({
-  api,
-  openBackOffice,
-}) => {
-  const { escrow } = await createDisputedJob(api);
-  const page = await openBackOffice(`/cases/${escrow.id}`);
-  const preview = page.getByRole('status', { name: 'Split preview' });
+test.describe('the decision form', () => {
+  let page;
 
-  await getField(page, 'Refund (₦)').fill('N4,000.50');
-  await expect(preview).toHaveText(/Ada Obi₦4,000\.50.*Tunde Bakare₦8,999\.50/);
+  test.beforeEach(async ({ api, openBackOffice }) => {
+    const { escrow } = await createDisputedJob(api);
+    page = await openBackOffice(`/cases/${escrow.id}`);
+  });
 
-  await getField(page, 'Refund (₦)').fill('13,000.01');
-  await expect(preview).toBeEmpty();
+  function getSplitPreview() {
+    return page.getByRole('status', { name: 'Split preview' });
+  }
+
+  test('previews the split', async () => {
+    await getField(page, 'Refund (₦)').fill('N4,000.50');
+
+    await expect(getSplitPreview()).toHaveText(/Ada Obi₦4,000\.50.*Tunde Bakare₦8,999\.50/);
+  });
+
+  test('previews nothing for a refund above the balance', async () => {
+    await getField(page, 'Refund (₦)').fill('13,000.01');
+
+    await expect(getSplitPreview()).toBeEmpty();
+  });
+
+  test('keeps the note while the admin looks someone up', async () => {
+    await getField(page, 'Note').fill('The trap is sound.');
+    await getCard(page, 'Client').getByRole('link').click();
+    await expect(page.getByRole('heading', { level: 1 })).toHaveText('Look up');
+
+    await page.goBack();
+
+    await expect(getField(page, 'Note')).toHaveValue('The trap is sound.');
+  });
 });
 
 test('resolving a dispute pays both sides', async ({ api, openBackOffice }) => {

@@ -28,6 +28,10 @@ export function SessionProvider({ apiUrl, children }) {
       if (localStorage.getItem(TOKEN_KEY) === token) {
         localStorage.removeItem(TOKEN_KEY);
       }
+      // Drafts are kept only for an admin who did not choose to leave.
+      if (!isExpired) {
+        sessionStorage.clear();
+      }
       setState(state => (state.token === token ? { token: null, hasExpired: isExpired } : state));
     }
 

@@ -1,6 +1,9 @@
+import { ArrowLeft } from 'lucide-react';
 import { useEffect, useId, useRef } from 'react';
+import { Link } from 'react-router';
 
-export function Page({ title, description, action, children }) {
+/** `parent` is the `{ path, label }` of the list that the page belongs to. */
+export function Page({ title, description, parent, action, children }) {
   const headingRef = useRef(null);
 
   // A route change loads no document, so this is what makes a screen reader announce the page.
@@ -13,6 +16,12 @@ export function Page({ title, description, action, children }) {
       <title>{`${title} · Ulofix back office`}</title>
       <header className="page-header">
         <div>
+          {parent && (
+            <Link className="parent-link" to={parent.path}>
+              <ArrowLeft />
+              {parent.label}
+            </Link>
+          )}
           <h1 ref={headingRef} tabIndex={-1}>
             {title}
           </h1>

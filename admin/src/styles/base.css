@@ -6,9 +6,9 @@ body {
   margin: 0;
   background: var(--color-background);
   color: var(--color-text);
-  font:
-    0.875rem/1.45 system-ui,
-    sans-serif;
+  font-family: -apple-system, BlinkMacSystemFont, 'Segoe UI', Roboto, sans-serif;
+  font-size: 0.875rem;
+  line-height: 1.45;
   font-variant-numeric: tabular-nums;
   overflow-wrap: break-word;
 }

@@ -35,9 +35,14 @@
 }
 
 .tile-grid {
-  display: grid;
-  grid-template-columns: repeat(auto-fit, minmax(max(14rem, 21%), 1fr));
+  display: flex;
+  flex-wrap: wrap;
   gap: var(--space-md);
+  /* A tile is never narrower than its figure, so no amount breaks across lines. */
+  > * {
+    flex: 1 1 21%;
+    min-width: max-content;
+  }
   a {
     color: inherit;
     font-weight: inherit;

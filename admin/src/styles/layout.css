@@ -107,7 +107,15 @@
 }
 
 .page-header > div {
+  flex: 1 1 20rem;
   min-width: 0;
+}
+
+.parent-link {
+  display: inline-flex;
+  align-items: center;
+  gap: var(--space-xs);
+  min-height: 24px;
 }
 
 .toolbar {

@@ -12,6 +12,9 @@ import { ChatCard, DisputeCard, ScopeCard, TimelineCard } from './EvidenceCards'
 import { ResolutionCard } from './ResolutionCard';
 import { ReviewCard } from './ReviewCard';
 
+const DISPUTES_PAGE = { path: '/disputes', label: 'All disputes' };
+const UNCONFIRMED_PAGE = { path: '/unconfirmed', label: 'All unconfirmed' };
+
 export function CasePage() {
   const query = useEscrowCase(useParams().escrowId);
   const escrow = query.data?.escrow;
@@ -20,6 +23,7 @@ export function CasePage() {
     <Page
       title={escrow?.title ?? 'Case'}
       description={escrow && joinParts(REF_TYPES[escrow.ref_type].label, query.data.address)}
+      parent={escrow && (query.data.dispute ? DISPUTES_PAGE : UNCONFIRMED_PAGE)}
       action={escrow && <StatusPill {...ESCROW_STATUSES[escrow.status]} />}
     >
       <QueryView query={query}>{escrowCase => <CaseContent escrowCase={escrowCase} />}</QueryView>

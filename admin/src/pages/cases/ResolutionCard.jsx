@@ -2,7 +2,6 @@ import { useState } from 'react';
 import { FormProvider, useWatch } from 'react-hook-form';
 import { z } from 'zod';
 
-import { useZodForm } from '../../../../src/components/form/useZodForm';
 import { formatDateTime } from '../../../../src/utils/dates';
 import { formatAmountInput, formatNaira } from '../../../../src/utils/money';
 import { createAmountSchema, createTextSchema } from '../../../../src/utils/schemas';
@@ -12,12 +11,13 @@ import { DecisionDialog } from '../../components/Decision';
 import { DetailList } from '../../components/Details';
 import { Field } from '../../components/Field';
 import { Card } from '../../components/Page';
+import { useDraftForm } from '../../hooks/useDraftForm';
 
 export function ResolutionCard({ dispute }) {
   if (dispute.status === 'open') {
     return (
       <Card title="Your decision">
-        <ResolutionForm disputeId={dispute.id} escrow={dispute.escrow} />
+        <ResolutionForm key={dispute.id} disputeId={dispute.id} escrow={dispute.escrow} />
       </Card>
     );
   }
@@ -37,7 +37,8 @@ export function ResolutionCard({ dispute }) {
 function ResolutionForm({ disputeId, escrow }) {
   const [decision, setDecision] = useState(null);
   const refundSchema = createAmountSchema({ minKobo: 0, maxKobo: escrow.balance_kobo });
-  const form = useZodForm(
+  const form = useDraftForm(
+    `ulofix.resolution.${disputeId}`,
     z.object({
       resolution_kobo_to_client: refundSchema,
       note: createTextSchema('Explain your decision.', 2000),
