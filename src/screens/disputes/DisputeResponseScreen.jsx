@@ -2,22 +2,21 @@ import { z } from 'zod';
 
 import { useCreateDisputeStatement } from '../../api/disputes';
 import { FormScreen, TextField, useZodForm } from '../../components';
-import { useStableId } from '../../hooks/useStableId';
 import { EvidenceField, evidenceSchema, statementTextSchema } from './EvidenceField';
 
 const schema = z.object({ text: statementTextSchema, evidence_ids: evidenceSchema });
 
 export function DisputeResponseScreen({ route, navigation }) {
   const { disputeId } = route.params;
-  const id = useStableId();
   const createStatement = useCreateDisputeStatement(disputeId);
   const form = useZodForm(schema, { text: '', evidence_ids: [] });
 
   return (
     <FormScreen
       form={form}
+      autosaveKey={`disputeResponse:${disputeId}`}
       submitLabel="Send response"
-      onSubmit={values => createStatement.mutateAsync({ id, ...values })}
+      onSubmit={(values, { draftId }) => createStatement.mutateAsync({ id: draftId, ...values })}
       successMessage="Response sent."
       onSuccess={() => navigation.goBack()}
     >

@@ -4,7 +4,6 @@ import { z } from 'zod';
 import { useCreateDispute, useCreateDisputeStatement } from '../../api/disputes';
 import { useEscrow } from '../../api/escrows';
 import { FormScreen, Notice, QueryGate, TextField, useZodForm } from '../../components';
-import { useStableId } from '../../hooks/useStableId';
 import { formatNaira } from '../../utils/money';
 import { EvidenceField, evidenceSchema, statementTextSchema } from './EvidenceField';
 
@@ -22,6 +21,7 @@ function DisputeForm({ escrow }) {
   return (
     <FormScreen
       form={form}
+      autosaveKey={`dispute:${escrow.id}`}
       subtitle={escrow.title}
       onSuccess={dispute => navigation.replace('DisputeDetail', { disputeId: dispute.id })}
       {...submitProps}
@@ -49,15 +49,14 @@ function DisputeForm({ escrow }) {
 
 /** The other side can raise a dispute while the form is open. What was typed then becomes a response. */
 function useSubmitProps(escrow) {
-  const statementId = useStableId();
   const createDispute = useCreateDispute(escrow.id);
   const createStatement = useCreateDisputeStatement(escrow.dispute_id);
 
   if (escrow.dispute_id) {
     return {
       submitLabel: 'Send as a response',
-      onSubmit: ({ reason, evidence_ids }) =>
-        createStatement.mutateAsync({ id: statementId, text: reason, evidence_ids }),
+      onSubmit: ({ reason, evidence_ids }, { draftId }) =>
+        createStatement.mutateAsync({ id: draftId, text: reason, evidence_ids }),
     };
   }
   return {

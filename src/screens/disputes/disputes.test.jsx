@@ -82,7 +82,7 @@ test('a dispute that an admin opened is attributed to Ulofix', async () => {
   expect(await screen.findByText('Ulofix')).toBeOnTheScreen();
 });
 
-test('a resolved dispute shows the split and the note, and takes no response', async () => {
+async function renderResolvedDispute() {
   await renderDisputeDetail({
     status: 'resolved',
     can_respond: false,
@@ -92,9 +92,20 @@ test('a resolved dispute shows the split and the note, and takes no response', a
     resolved_at: '2027-01-07T10:00:00Z',
   });
 
-  expect(await screen.findByText('One joint was not sealed.')).toBeOnTheScreen();
+  await screen.findByText('Ulofix has decided');
+}
+
+test('a resolved dispute shows the decision', async () => {
+  await renderResolvedDispute();
+
+  expect(screen.getByText('One joint was not sealed.')).toBeOnTheScreen();
   expect(screen.getByText('₦4,000.00')).toBeOnTheScreen();
   expect(screen.getByText('₦9,000.00')).toBeOnTheScreen();
+});
+
+test('a resolved dispute takes no response', async () => {
+  await renderResolvedDispute();
+
   expect(screen.queryByRole('button', { name: 'Add a response' })).not.toBeOnTheScreen();
 });
 

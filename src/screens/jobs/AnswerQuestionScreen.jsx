@@ -17,6 +17,7 @@ export function AnswerQuestionScreen({ route, navigation }) {
   return (
     <FormScreen
       form={form}
+      autosaveKey={`answer:${questionId}`}
       submitLabel="Send answer"
       successMessage="Your answer was sent."
       onSubmit={answerQuestion.mutateAsync}

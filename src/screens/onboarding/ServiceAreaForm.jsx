@@ -17,7 +17,7 @@ import { findProfessionalProfile } from '../../utils/roles';
 import { createIntegerSchema, createLocationSchema, createTextSchema } from '../../utils/schemas';
 import { TRADE_OPTIONS } from '../../utils/trades';
 import { documentIdsSchema, IdDocumentsField } from './IdDocumentsField';
-import { PROFESSIONAL_COPY } from './professionalCopy';
+import { NAME_CHANGE_HINT, PROFESSIONAL_COPY } from './professionalCopy';
 
 const DEFAULT_RADIUS_KM = 10;
 
@@ -49,6 +49,8 @@ export function ServiceAreaForm({ kind, ...screenProps }) {
     <FormScreen
       title={copy.profileTitle}
       form={form}
+      // Opening the camera for the ID photo is when a phone with little memory kills the app.
+      autosaveKey={profile ? undefined : `newProfile:${kind}`}
       submitLabel={profile ? 'Save' : 'Send for verification'}
       onSubmit={({ location: { lat, lng }, ...values }) =>
         saveProfile.mutateAsync({ ...values, lat, lng })
@@ -62,6 +64,7 @@ export function ServiceAreaForm({ kind, ...screenProps }) {
         <TextField
           name="business_name"
           label="Business name"
+          hint={profile?.verification === 'verified' ? NAME_CHANGE_HINT : undefined}
           autoCapitalize="words"
           nextName="location"
         />

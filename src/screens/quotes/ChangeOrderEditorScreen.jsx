@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 import { useCreateChangeOrder } from '../../api/jobs';
-import { FormScreen, Notice, PhotoField, TextField, useZodForm } from '../../components';
+import { FormScreen, Notice, PhotoField, Section, TextField, useZodForm } from '../../components';
 import { useStableId } from '../../hooks/useStableId';
 import { createPhotoIdsSchema, createTextSchema } from '../../utils/schemas';
 import { createEmptyLine, lineItemsSchema } from './lineItems';
@@ -24,6 +24,7 @@ export function ChangeOrderEditorScreen({ route, navigation }) {
   return (
     <FormScreen
       form={form}
+      autosaveKey={`changeOrder:${jobId}`}
       submitLabel="Send change order"
       successMessage="Your change order was sent."
       onSubmit={values => createChangeOrder.mutateAsync({ id, ...values })}
@@ -38,7 +39,9 @@ export function ChangeOrderEditorScreen({ route, navigation }) {
         multiline
       />
       <PhotoField name="photo_id" label="Photo" />
-      <LineItemsField />
+      <Section title="What it costs">
+        <LineItemsField />
+      </Section>
     </FormScreen>
   );
 }

@@ -1,13 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 
 import { useCreateQuote, useJob } from '../../api/jobs';
-import { DateField, FormScreen, IntegerField, QueryGate, Row } from '../../components';
+import { DateField, FormScreen, IntegerField, QueryGate, Row, useZodForm } from '../../components';
 import { useStableId } from '../../hooks/useStableId';
 import { getToday } from '../../utils/dates';
 import { LineItemsField } from './LineItemsField';
+import { buildQuoteValues, quoteSchema } from './quoteForm';
 import { RunningTotal } from './RunningTotal';
 import { SupplierQuoteField } from './SupplierQuoteField';
-import { useQuoteForm } from './useQuoteForm';
 
 export function QuoteEditorScreen({ route }) {
   return <QueryGate query={useJob(route.params.jobId)}>{job => <QuoteForm job={job} />}</QueryGate>;
@@ -17,23 +17,18 @@ function QuoteForm({ job }) {
   const navigation = useNavigation();
   const id = useStableId();
   const createQuote = useCreateQuote(job.id);
-  const { form, removeDraft } = useQuoteForm(job);
-
-  function closeEditor() {
-    removeDraft();
-    navigation.popTo('JobDetail', { jobId: job.id });
-  }
+  const form = useZodForm(quoteSchema, buildQuoteValues(job));
 
   return (
     <FormScreen
       subtitle={job.title}
       form={form}
+      autosaveKey={`quote:${job.id}`}
       submitLabel="Send quote"
       successMessage="Your quote was sent."
       onSubmit={values => createQuote.mutateAsync({ id, ...values })}
-      onSuccess={closeEditor}
+      onSuccess={() => navigation.popTo('JobDetail', { jobId: job.id })}
       fieldNames={{ supplier_quote_id: 'supplierQuote' }}
-      isGuarded={false}
       footer={<RunningTotal />}
     >
       <LineItemsField />
