@@ -1,11 +1,16 @@
 // Playwright runs these functions in the page, so each refers to nothing outside itself.
 
-/** Holds every `fetch` until `answerRequests`, which therefore completes exactly one round trip. */
+/** Holds each API request until `answerRequests`, which therefore completes exactly one round trip. */
 export function holdRequests() {
   const sendRequest = window.fetch;
   const heldRequests = [];
 
-  window.fetch = request => new Promise(resolve => heldRequests.push({ request, resolve }));
+  // The API client passes a `Request`. The stand-ins pass the URL of a local photo.
+  window.fetch = request =>
+    request instanceof Request
+      ? new Promise(resolve => heldRequests.push({ request, resolve }))
+      : sendRequest(request);
+  window.hasHeldRequest = () => heldRequests.length > 0;
 
   async function answerRequest({ request, resolve }) {
     // The app's timeout may have aborted the request while it was held.
@@ -23,13 +28,11 @@ export function holdRequests() {
 
 /** Resolves once the page shows text, its fonts and images are loaded and its markup is stable. */
 export async function waitForStableMarkup() {
-  const REQUIRED_STABLE_FRAME_COUNT = 3;
+  const REQUIRED_STABLE_FRAME_COUNT = 4;
   let previousMarkup;
   let stableFrameCount = 0;
   while (stableFrameCount < REQUIRED_STABLE_FRAME_COUNT) {
-    // A spinner can keep a busy machine from ever being idle.
-    await new Promise(resolve => requestIdleCallback(resolve, { timeout: 200 }));
-    await new Promise(resolve => requestAnimationFrame(resolve));
+    await new Promise(resolve => requestAnimationFrame(() => setTimeout(resolve)));
     const eagerImages = [...document.images].filter(image => image.loading !== 'lazy');
     await Promise.allSettled([document.fonts.ready, ...eagerImages.map(image => image.decode())]);
     const markup = document.body.innerHTML;

@@ -1,13 +1,19 @@
 import { fillReportForm } from '../../support/reportForm';
 
+async function fillReport(page) {
+  await fillReportForm(page, { photoCount: 2 });
+  // The address is looked up once typing pauses.
+  await page.waitForFunction('hasHeldRequest()');
+}
+
 // prettier-ignore
 export const JOB_SCREENS = [
   { name: 'ReportIssue', user: 'client', url: '/report-issue' },
-  { name: 'ReportIssue-complete', user: 'client', url: '/report-issue', steps: [fillReportForm] },
+  { name: 'ReportIssue-complete', user: 'client', url: '/report-issue', steps: [fillReport] },
   { name: 'ReportIssue-errors', user: 'client', url: '/report-issue', steps: ['Send report'] },
   { name: 'ReportIssue-tenant', user: 'tenant', url: '/report-issue' },
   { name: 'ReportIssue-property', user: 'landlord', url: '/report-issue', steps: ['One of my properties'] },
-  { name: 'Drafts', user: 'client', url: '/report-issue', steps: [fillReportForm, 'Back', /^1 draft/] },
+  { name: 'Drafts', user: 'client', url: '/report-issue', steps: [fillReport, 'Back', /^1 draft/] },
   { name: 'Drafts-none', user: 'newClient', url: '/drafts' },
 
   { name: 'JobsTab', user: 'client', url: '/tabs/jobs', newUser: 'newClient' },

@@ -19,6 +19,7 @@ export const MONEY_SCREENS = [
   { name: 'Checkout-declined', ...OPEN_CHECKOUT, rewrite: patchCheckout({ charge_status: 'failed' }) },
   { name: 'Checkout-closed', ...OPEN_CHECKOUT, rewrite: patchCheckout({ status: 'closed' }) },
   { name: 'Checkout-bank-transfer', ...OPEN_CHECKOUT, rewrite: patchCheckout({ bank_transfer: BANK_TRANSFER }) },
+  { name: 'Checkout-wrong-amount', ...OPEN_CHECKOUT, rewrite: patchCheckout({ bank_transfer: BANK_TRANSFER, charge_status: 'succeeded' }) },
   { name: 'Checkout-paid', user: 'client', url: '/checkouts/{acceptedJob.escrow.id}' },
   { name: 'Rate', user: 'completed.client', url: '/jobs/{completed.job.id}', steps: ['Rate the artisan', '4 stars'] },
   { name: 'History', user: 'client', url: '/history', newUser: 'newClient' },
