@@ -88,7 +88,7 @@ test("one payment funds the job and pays the supplier from the order's escrow", 
   await fillLine(artisanPage, 1, { description: 'Rebuild the drain', unitPrice: '10,000' });
   await getText(artisanPage, 'Attach a supplier quote').click();
   await getText(artisanPage, 'Eze Building Supplies').click();
-  await artisanPage.getByRole('switch', { name: 'Pay the supplier from escrow' }).check();
+  await artisanPage.getByRole('checkbox', { name: 'Pay the supplier from escrow' }).check();
   await getField(artisanPage, 'Days to finish').fill('3');
   await getButton(artisanPage, 'Send quote').click();
 

@@ -1,7 +1,7 @@
 import { isAccessError } from './ApiError';
 
 export const MAX_PERSISTED_QUERY_COUNT = 100;
-export const MAX_PERSISTED_PAGE_COUNT = 2;
+const MAX_PERSISTED_PAGE_COUNT = 2;
 export const MAX_PERSISTED_CHARACTER_COUNT = 1_000_000;
 
 /** Serializes the most recently fetched queries that fit the limits above. */

@@ -3,6 +3,9 @@ import { StyleSheet, Text } from 'react-native';
 import { colors, typography } from '../theme';
 import { formatNaira } from '../utils/money';
 
+// Above this size, the largest amount would wrap in a card on a 360 dp screen.
+const MAX_AMOUNT_FONT_SIZE = 32;
+
 /** `variant` is a key of `typography`, and `color` a key of `colors`. Captions default to grey. */
 export function AppText({ variant = 'body', color, align, isFlexible, style, ...props }) {
   const colorName = color ?? (variant === 'caption' ? 'textSecondary' : 'text');
@@ -15,13 +18,11 @@ export function AppText({ variant = 'body', color, align, isFlexible, style, ...
   );
 }
 
-/** A wrapped amount reads as another amount, so it shrinks to fit one line instead. */
 export function Amount({ kobo, variant = 'bodyStrong', style, ...props }) {
   return (
     <AppText
       variant={variant}
-      numberOfLines={1}
-      adjustsFontSizeToFit
+      maxFontSizeMultiplier={MAX_AMOUNT_FONT_SIZE / typography[variant].fontSize}
       style={[styles.amount, style]}
       {...props}
     >

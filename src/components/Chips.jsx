@@ -28,11 +28,12 @@ export function Chip({ label, icon, role = 'radio', isSelected, onPress }) {
 }
 
 /** One scrolling row of `options` (`{ value, label, icon? }`) that spans the screen's padding. */
-export function FilterChips({ options, value, onChange }) {
+export function FilterChips({ label, options, value, onChange }) {
   return (
     <ScrollView
       horizontal
       role="radiogroup"
+      aria-label={label}
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"
       style={styles.scroller}
@@ -40,7 +41,7 @@ export function FilterChips({ options, value, onChange }) {
     >
       {options.map(option => (
         <Chip
-          key={option.label}
+          key={String(option.value)}
           label={option.label}
           icon={option.icon}
           isSelected={option.value === value}

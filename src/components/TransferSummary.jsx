@@ -5,13 +5,7 @@ import { Card } from './Card';
 export function TransferSummary({ amountKobo, recipientName, recipientPrefix = 'to' }) {
   return (
     <Card tone="escrow" gap="xs">
-      <Amount
-        kobo={amountKobo}
-        variant="display"
-        color="escrow"
-        align="center"
-        maxFontSizeMultiplier={1.2}
-      />
+      <Amount kobo={amountKobo} variant="display" color="escrow" align="center" />
       <AppText align="center">{`${recipientPrefix} ${recipientName}`}</AppText>
     </Card>
   );

@@ -3,7 +3,7 @@ export { Avatar } from './Avatar';
 export { CountBadge, StatusPill, VerifiedBadge } from './Badges';
 export { Button } from './Button';
 export { Card, RowGroup } from './Card';
-export { Chip, FilterChips } from './Chips';
+export { FilterChips } from './Chips';
 export { ComparisonTable } from './ComparisonTable';
 export { CallButton, ContactRow } from './ContactRow';
 export { DetailRow } from './DetailRow';
@@ -24,23 +24,15 @@ export { Touchable } from './Touchable';
 export { TransferSummary } from './TransferSummary';
 export { Wordmark } from './Wordmark';
 
-export {
-  CheckboxField,
-  ChipsField,
-  ChoiceListField,
-  SegmentedField,
-  SwitchField,
-} from './form/ChoiceFields';
+export { CheckboxField, ChipsField, ChoiceListField, SegmentedField } from './form/ChoiceFields';
 export { DateField, TimeField } from './form/DateTimeFields';
 export { FieldFrame } from './form/FieldFrame';
 export { FormScreen } from './form/FormScreen';
 export { FormSheet } from './form/FormSheet';
-export { Input, PickerBox } from './form/Input';
 export { PickerField } from './form/PickerField';
 export { ReasonSheet } from './form/ReasonSheet';
 export { DISCARD_DRAFT_CONFIRMATION, RestoredDraftNotice } from './form/RestoredDraftNotice';
 export { Select, SelectField } from './form/SelectField';
-export { SubmitButton } from './form/SubmitButton';
 export {
   AmountField,
   EmailField,
@@ -71,4 +63,4 @@ export { PagedList } from './screen/PagedList';
 export { QueryContent, QueryGate, QueryScreen } from './screen/QueryScreen';
 export { Screen } from './screen/Screen';
 export { ShowMoreButton } from './screen/ShowMoreButton';
-export { EmptyState, getVisibleData, QueryFallback, Skeleton } from './screen/StateViews';
+export { EmptyState, getVisibleData, QueryFallback } from './screen/StateViews';

@@ -55,14 +55,14 @@ export function formatDay(dateOrInstant) {
   });
 }
 
+/** `Today, 2:30 pm` */
+export function formatDayAndTime(instant) {
+  return `${formatDay(instant)}, ${formatTime(instant)}`;
+}
+
 /** `9:00 am – 11:00 am` */
 export function formatTimeRange(startsAt, endsAt) {
   return `${formatTime(startsAt)} – ${formatTime(endsAt)}`;
-}
-
-/** `Tomorrow, 9:00 am – 11:00 am` */
-export function formatTimeWindow(startsAt, endsAt) {
-  return `${formatDay(startsAt)}, ${formatTimeRange(startsAt, endsAt)}`;
 }
 
 /** `Just now`, `5 min ago`, `3 hr ago`, then the day. */

@@ -1,8 +1,8 @@
 import {
   addToDate,
   formatDate,
+  formatDayAndTime,
   formatRelativeTime,
-  formatTimeWindow,
   getToday,
   toInstant,
 } from './dates';
@@ -27,10 +27,8 @@ test('a date and a time combine as Lagos time', () => {
   expect(toInstant('2027-02-02', '09:00')).toBe('2027-02-02T08:00:00.000Z');
 });
 
-test('a time window names the day relative to today in Lagos', () => {
-  expect(formatTimeWindow('2027-02-02T08:00:00Z', '2027-02-02T12:00:00Z')).toBe(
-    'Tomorrow, 9:00 am – 1:00 pm',
-  );
+test('a time names its day relative to today in Lagos', () => {
+  expect(formatDayAndTime('2027-02-02T08:00:00Z')).toBe('Tomorrow, 9:00 am');
 });
 
 test.each([

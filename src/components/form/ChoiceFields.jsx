@@ -1,11 +1,11 @@
 import { useController } from 'react-hook-form';
-import { StyleSheet, Switch } from 'react-native';
+import { StyleSheet } from 'react-native';
 
-import { colors, spacing } from '../../theme';
+import { spacing } from '../../theme';
 import { RowGroup } from '../Card';
 import { Chip } from '../Chips';
 import { Row } from '../Layout';
-import { ChoiceRow, ListRow } from '../ListRow';
+import { ChoiceRow } from '../ListRow';
 import { SegmentedControl } from '../SegmentedControl';
 import { FieldFrame } from './FieldFrame';
 
@@ -100,26 +100,6 @@ export function CheckboxField({ name, label, hint }) {
         isSelected={field.value}
         onPress={() => field.onChange(!field.value)}
       />
-    </FieldFrame>
-  );
-}
-
-export function SwitchField({ name, label, hint, isDisabled }) {
-  const { field, fieldState } = useController({ name });
-  const control = (
-    <Switch
-      aria-label={label}
-      value={field.value}
-      onValueChange={field.onChange}
-      disabled={isDisabled}
-      hitSlop={spacing.md}
-      trackColor={{ false: colors.borderStrong, true: colors.escrow }}
-      thumbColor={colors.surface}
-    />
-  );
-  return (
-    <FieldFrame error={fieldState.error} focusRef={field.ref}>
-      <ListRow title={label} subtitle={hint} trailing={control} />
     </FieldFrame>
   );
 }

@@ -1,12 +1,8 @@
 import moment from 'moment';
-import { useState } from 'react';
 import { useController } from 'react-hook-form';
-import { Keyboard } from 'react-native';
 
 import { usePlatform } from '../../platform/PlatformContext';
-import { Touchable } from '../Touchable';
-import { FieldFrame } from './FieldFrame';
-import { PickerBox } from './Input';
+import { PickerField } from './PickerField';
 
 const MODES = {
   date: { valueFormat: 'YYYY-MM-DD', textFormat: 'D MMM YYYY', icon: 'calendar-blank-outline' },
@@ -23,57 +19,41 @@ export function TimeField(props) {
   return <DateTimeField mode="time" placeholder="Choose time" {...props} />;
 }
 
-function DateTimeField({
-  mode,
-  name,
-  label,
-  placeholder,
-  minimumDate,
-  maximumDate,
-  ...frameProps
-}) {
+function DateTimeField({ mode, name, minimumDate, maximumDate, ...fieldProps }) {
   const { DateTimePicker } = usePlatform();
-  const { field, fieldState } = useController({ name });
-  const [isOpen, setIsOpen] = useState(false);
+  const controller = useController({ name });
+  const { field } = controller;
   const { valueFormat, textFormat, icon } = MODES[mode];
-  const text = field.value && moment(field.value, valueFormat).format(textFormat);
 
   // The picker works in the phone's time zone. Parsing and formatting in that zone shifts nothing.
   function toPickerDate(value) {
     return value ? moment(value, valueFormat).toDate() : undefined;
   }
 
-  function openPicker() {
-    Keyboard.dismiss();
-    setIsOpen(true);
-  }
-
-  function confirmDate(date) {
-    setIsOpen(false);
-    field.onChange(moment(date).format(valueFormat));
-    field.onBlur();
+  function renderPicker(onClose) {
+    return (
+      <DateTimePicker
+        mode={mode}
+        value={toPickerDate(field.value || minimumDate) ?? new Date()}
+        minimumDate={toPickerDate(minimumDate)}
+        maximumDate={toPickerDate(maximumDate)}
+        onConfirm={date => {
+          onClose();
+          field.onChange(moment(date).format(valueFormat));
+          field.onBlur();
+        }}
+        onCancel={onClose}
+      />
+    );
   }
 
   return (
-    <FieldFrame label={label} error={fieldState.error} focusRef={field.ref} {...frameProps}>
-      <Touchable aria-label={label} accessibilityValue={{ text }} onPress={openPicker}>
-        <PickerBox
-          text={text}
-          placeholder={placeholder}
-          icon={icon}
-          hasError={fieldState.invalid}
-        />
-      </Touchable>
-      {isOpen && (
-        <DateTimePicker
-          mode={mode}
-          value={toPickerDate(field.value || minimumDate) ?? new Date()}
-          minimumDate={toPickerDate(minimumDate)}
-          maximumDate={toPickerDate(maximumDate)}
-          onConfirm={confirmDate}
-          onCancel={() => setIsOpen(false)}
-        />
-      )}
-    </FieldFrame>
+    <PickerField
+      controller={controller}
+      text={field.value && moment(field.value, valueFormat).format(textFormat)}
+      icon={icon}
+      renderPicker={renderPicker}
+      {...fieldProps}
+    />
   );
 }

@@ -19,7 +19,6 @@ export function FormScreen({
   form,
   submitLabel,
   retryLabel,
-  submitVariant,
   successMessage,
   isSubmitDisabled,
   onSubmit,
@@ -61,7 +60,6 @@ export function FormScreen({
       <SubmitButton
         label={submitLabel}
         retryLabel={retryLabel}
-        variant={submitVariant}
         isDisabled={isSubmitDisabled}
         submission={submission}
       />

@@ -28,7 +28,7 @@ export function PickerField({
 
   return (
     <FieldFrame label={label} error={fieldState.error} focusRef={field.ref} {...frameProps}>
-      <Touchable aria-label={accessibleName} accessibilityValue={{ text }} onPress={openPicker}>
+      <Touchable aria-label={accessibleName} accessibilityHint={text} onPress={openPicker}>
         <PickerBox
           text={text}
           placeholder={placeholder}

@@ -1,9 +1,10 @@
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 
 import { Button } from '../Button';
 import { FieldFrame } from '../form/FieldFrame';
 import { Input } from '../form/Input';
 import { Column, Row } from '../Layout';
+import { hasOpenSheet } from '../overlay/BottomSheet';
 import { MatchStatus, PositionFailureNotice } from './LocationStatus';
 import { MapSheet } from './MapSheet';
 import { useLocationField } from './useLocationField';
@@ -26,16 +27,17 @@ export function LocationField({
     setAddress,
     setPin,
   } = useLocationField(name);
-  const [isMapRequested, setIsMapRequested] = useState(false);
+  const [isMapOpen, setIsMapOpen] = useState(false);
   const [hasLeftInput, setHasLeftInput] = useState(false);
   const { point } = field.value;
   // A city alone is too wide to match artisans by, so the map opens once the user stops typing.
   const needsPin = hasLeftInput && !point && matchQuery.data?.precision === 'region';
 
-  function closeMap() {
-    setIsMapRequested(false);
-    setHasLeftInput(false);
-  }
+  useEffect(() => {
+    if (needsPin && !hasOpenSheet()) {
+      setIsMapOpen(true);
+    }
+  }, [needsPin]);
 
   return (
     <Column gap="sm">
@@ -73,16 +75,16 @@ export function LocationField({
           variant="secondary"
           isCompact
           isFlexible
-          onPress={() => setIsMapRequested(true)}
+          onPress={() => setIsMapOpen(true)}
         />
       </Row>
-      {(isMapRequested || needsPin) && (
+      {isMapOpen && (
         <MapSheet
           initialPoint={point}
           center={matchQuery.data}
           radiusKm={radiusKm}
           onConfirm={setPin}
-          onClose={closeMap}
+          onClose={() => setIsMapOpen(false)}
         />
       )}
     </Column>

@@ -47,6 +47,16 @@ test('an address that matches only a city opens the map for a pin', async () => 
   expect((await submitForm()).location).toMatchObject(expectedPoint);
 });
 
+test('the map does not open by itself over another sheet', async () => {
+  await renderWithAddress('7 Unity Close, Lagos');
+  await screen.findByText(/Lagos is a big place/);
+
+  await pressButton('Back');
+  await fireEventAsync(screen.getByLabelText('Address'), 'blur');
+
+  expect(screen.queryByLabelText('Map')).not.toBeOnTheScreen();
+});
+
 test('changing a matched address to an unknown one drops the old point', async () => {
   await renderWithAddress('Yaba');
   await screen.findByText('Matched to Yaba, Lagos');

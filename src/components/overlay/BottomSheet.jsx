@@ -1,3 +1,4 @@
+import { useEffect } from 'react';
 import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -7,12 +8,27 @@ import { IconButton } from '../IconButton';
 import { Column, Row } from '../Layout';
 import { SlideIn } from './SlideIn';
 
+let openSheetCount = 0;
+
+/** iOS presents one modal at a time, so a sheet that opens without a tap must check this first. */
+export function hasOpenSheet() {
+  return openSheetCount > 0;
+}
+
 /**
  * Open while mounted. The close button, the backdrop and Android's back button call `onClose`.
  * The modal itself is not animated, because iOS cannot present anything while one animates out.
  */
 export function BottomSheet({ title, onClose, footer, isScrollable = true, children }) {
   const insets = useSafeAreaInsets();
+
+  useEffect(() => {
+    openSheetCount += 1;
+    return () => {
+      openSheetCount -= 1;
+    };
+  }, []);
+
   return (
     <Modal
       transparent

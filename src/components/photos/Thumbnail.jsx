@@ -8,8 +8,9 @@ export function Thumbnail({ uri, size = 56, icon = 'image-outline', tone = 'neut
   return (
     <View aria-hidden style={[styles.frame, { width: size, height: size }]}>
       <IconTile icon={icon} tone={tone} size={size} />
+      {/* Without the key, a recycled row shows its previous photo until the new one loads. */}
       {Boolean(uri) && (
-        <Image source={{ uri }} resizeMethod="resize" style={StyleSheet.absoluteFill} />
+        <Image key={uri} source={{ uri }} resizeMethod="resize" style={StyleSheet.absoluteFill} />
       )}
     </View>
   );

@@ -8,6 +8,8 @@ import { Card } from '../Card';
 import { IconTile } from '../Icon';
 import { Column, Row } from '../Layout';
 
+const SKELETON_CARD_COUNT = 3;
+
 /** A centred icon, title and message with the next step: an empty list, a result or a status. */
 export function EmptyState({ icon, tone, title, message, actionLabel, onAction, children }) {
   return (
@@ -27,10 +29,10 @@ export function EmptyState({ icon, tone, title, message, actionLabel, onAction, 
   );
 }
 
-export function Skeleton({ cardCount = 3 }) {
+function Skeleton() {
   return (
     <Column accessible role="progressbar" aria-label="Loading">
-      {Array.from({ length: cardCount }, (_, index) => (
+      {Array.from({ length: SKELETON_CARD_COUNT }, (_, index) => (
         <Card key={index}>
           <Row gap="md">
             <View style={styles.skeletonTile} />

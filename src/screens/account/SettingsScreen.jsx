@@ -41,7 +41,7 @@ export function SettingsScreen({ navigation }) {
           <ListRow
             icon="account-plus-outline"
             title="Add a role"
-            subtitle={`Now: ${roleLabels}`}
+            subtitle={`Your roles: ${roleLabels}`}
             onPress={() => navigation.navigate('AddRole')}
           />
         )}

@@ -69,6 +69,8 @@ export function MessageList({ threadId, query, counterpartId }) {
         ListHeaderComponent={
           history.hasEarlier ? <HistoryStatus history={history} /> : <SafetyNotice />
         }
+        // The list leaves padding out when it aligns a short chat to the bottom, but not a footer.
+        ListFooterComponent={<Column style={styles.footer} />}
         onScroll={handleScroll}
         onStartReached={history.loadEarlier}
         maintainVisibleContentPosition={SCROLL_ANCHORING}
@@ -137,7 +139,8 @@ function EmptyChat() {
 }
 
 const styles = StyleSheet.create({
-  content: { padding: spacing.md },
+  content: { paddingHorizontal: spacing.md, paddingTop: spacing.md },
+  footer: { height: spacing.md },
   latestButton: { position: 'absolute', right: spacing.sm, bottom: spacing.sm },
   emptyContent: { flexGrow: 1 },
 });

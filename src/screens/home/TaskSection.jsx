@@ -4,7 +4,8 @@ import { AppText, ListRow, RowGroup, Section } from '../../components';
 import { useOpenLink } from '../../hooks/useOpenLink';
 import { describeTask } from './describeTask';
 
-const COLLAPSED_TASK_COUNT = 4;
+// More would push Home's Report issue button off a 360 × 640 screen.
+const COLLAPSED_TASK_COUNT = 3;
 
 export function TaskSection({ tasks }) {
   const [isExpanded, setIsExpanded] = useState(false);

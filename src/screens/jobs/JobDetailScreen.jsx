@@ -1,32 +1,29 @@
 import { useJob } from '../../api/jobs';
-import { IconButton, QueryScreen, Section } from '../../components';
+import { QueryScreen, Section } from '../../components';
+import { ChatButton } from '../chat/ChatButton';
 import { OrderCard } from '../orders/OrderCard';
 import { EscrowCard } from '../payments/EscrowCard';
-import { ReviewCard } from '../professionals/ReviewCard';
+import { ReviewSection } from '../professionals/ReviewSection';
 import { ChangeOrderCard } from '../quotes/ChangeOrderCard';
 import { QuoteSection } from '../quotes/QuoteSection';
 import { QueuedDraftsNotice } from '../reporting/QueuedDraftsNotice';
+import { CancelJobButton } from './detail/CancelJobButton';
 import { ContactSection } from './detail/ContactSection';
 import { IssueSection } from './detail/IssueSection';
 import { findOpenChangeOrder, isAllowed } from './detail/jobFacts';
 import { renderJobFooter } from './detail/JobFooter';
 import { JobHeader } from './detail/JobHeader';
-import { CancelJobButton } from './detail/CancelJobButton';
-import { WorkActions } from './detail/WorkActions';
 import { PriceSection } from './detail/PriceSection';
 import { QuestionSection } from './detail/QuestionSection';
 import { StatusNotice } from './detail/StatusNotice';
 import { TimelineSection } from './detail/TimelineSection';
 import { VisitSection } from './detail/VisitSection';
+import { WorkActions } from './detail/WorkActions';
 
-export function JobDetailScreen({ route, navigation }) {
+export function JobDetailScreen({ route }) {
   const query = useJob(route.params.jobId);
   const chatButton = query.data && isAllowed(query.data, 'chat') && (
-    <IconButton
-      icon="message-text-outline"
-      label="Open chat"
-      onPress={() => navigation.navigate('Chat', { threadId: query.data.thread_id })}
-    />
+    <ChatButton threadId={query.data.thread_id} />
   );
   return (
     <QueryScreen query={query} headerRight={chatButton} renderFooter={renderJobFooter}>
@@ -83,13 +80,7 @@ function FundedSections({ job }) {
       {isTimelineFirst && <TimelineSection job={job} />}
       <ContactSection job={job} />
       <WorkActions job={job} />
-      {job.reviews.length > 0 && (
-        <Section title="Ratings">
-          {job.reviews.map(review => (
-            <ReviewCard key={review.id} review={review} />
-          ))}
-        </Section>
-      )}
+      <ReviewSection reviews={job.reviews} />
       {!isTimelineFirst && <TimelineSection job={job} />}
       <PriceSection job={job} />
       <IssueSection job={job} />

@@ -1,12 +1,12 @@
 import { Row, StatusPill } from '../../components';
-import { describeJobStatus, isFinished } from './jobStatus';
+import { describeJobStatus, isWorkOutstanding } from './jobStatus';
 
 /** The status of a `JobSummary`, and its urgency while that still matters. */
 export function JobPills({ job }) {
   return (
     <Row isWrapping isFlexible gap="xs">
       <StatusPill {...describeJobStatus(job)} />
-      {job.urgency === 'urgent' && !isFinished(job) && (
+      {job.urgency === 'urgent' && isWorkOutstanding(job) && (
         <StatusPill label="Urgent" tone="danger" icon="lightning-bolt" />
       )}
     </Row>

@@ -1,9 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { useNearbyJobs } from '../../api/jobs';
 import { useCurrentUser } from '../../auth/SessionContext';
 import { Column, FilterChips, IconLabel, PagedList, Screen, SectionHeader } from '../../components';
+import { spacing } from '../../theme';
 import { findProfessionalProfile } from '../../utils/roles';
 import { TRADES } from '../../utils/trades';
 import { ProfessionalAgenda } from '../home/ProfessionalAgenda';
@@ -30,7 +32,7 @@ function NearbyFeed() {
   const header = (
     <>
       <ProfessionalAgenda kind="artisan" />
-      <Column gap="xs">
+      <Column gap="xs" style={styles.heading}>
         <SectionHeader title="Jobs near you" actionLabel="Change area" onAction={openServiceArea} />
         <IconLabel
           icon="map-marker-radius-outline"
@@ -64,3 +66,7 @@ function NearbyFeed() {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  heading: { marginTop: spacing.xs },
+});

@@ -36,6 +36,6 @@ export function describeJobStatus({ status, quote_count, own_quote_status, is_di
   return JOB_STATUSES[status];
 }
 
-export function isFinished({ status }) {
-  return ['completed', 'rated', 'rejected', 'cancelled'].includes(status);
+export function isWorkOutstanding({ status }) {
+  return ['awaiting_owner_approval', 'open', 'quoted', 'accepted', 'in_progress'].includes(status);
 }

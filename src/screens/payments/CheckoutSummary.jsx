@@ -1,5 +1,5 @@
 import { AppText, Card, DetailRow, Divider } from '../../components';
-import { formatDeadline } from './checkoutStages';
+import { formatDayAndTime } from '../../utils/dates';
 import { PAYEE_LABELS } from './escrowCopy';
 
 export function CheckoutSummary({ escrow }) {
@@ -16,7 +16,9 @@ export function CheckoutSummary({ escrow }) {
           <DetailRow label="For the supplier" amountKobo={supplierKobo} />
         </>
       )}
-      {checkout.status === 'open' && <DetailRow label="Pay by" value={formatDeadline(checkout)} />}
+      {checkout.status === 'open' && (
+        <DetailRow label="Pay by" value={formatDayAndTime(checkout.expires_at)} />
+      )}
       <Divider />
       <DetailRow
         label={checkout.purpose === 'change_order' ? 'Extra work' : 'Total'}

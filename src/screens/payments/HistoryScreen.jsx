@@ -5,6 +5,7 @@ import { useEscrows } from '../../api/escrows';
 import { useJobs } from '../../api/jobs';
 import { useActiveRole } from '../../auth/SessionContext';
 import { PagedList, Screen, SegmentedControl } from '../../components';
+import { isProfessionalRole } from '../../utils/roles';
 import { JobCard } from '../jobs/JobCard';
 import { OrderList } from '../orders/OrderList';
 import { PaymentCard } from './PaymentCard';
@@ -36,6 +37,8 @@ export function HistoryScreen() {
 }
 
 function PaymentHistory({ header }) {
+  const navigation = useNavigation();
+  const isProfessional = isProfessionalRole(useActiveRole().activeRole);
   const query = useEscrows();
   return (
     <PagedList
@@ -46,6 +49,8 @@ function PaymentHistory({ header }) {
         tone: 'escrow',
         title: 'No payments yet',
         message: 'Every payment that you make or receive appears here with its receipt.',
+        actionLabel: 'Report issue',
+        onAction: isProfessional ? undefined : () => navigation.navigate('ReportIssue'),
       }}
       renderItem={({ item }) => <PaymentCard escrow={item} />}
     />

@@ -22,7 +22,7 @@ export function PaymentCard({ escrow }) {
           <AppText variant="bodyStrong" numberOfLines={2}>
             {escrow.title}
           </AppText>
-          <AppText variant="caption" numberOfLines={2}>
+          <AppText variant="caption" numberOfLines={1}>
             {joinParts(formatDate(escrow.funded_at), counterpart)}
           </AppText>
         </Column>

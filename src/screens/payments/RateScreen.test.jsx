@@ -20,13 +20,22 @@ test('asks for a star before sending', async () => {
   expect(await screen.findByText('Tap a star to rate.')).toBeOnTheScreen();
 });
 
-test('sends the stars and the review, then goes back', async () => {
-  const { server, getCurrentRoute } = await renderRateScreen();
+test('sends the stars and the review', async () => {
+  const { server } = await renderRateScreen();
 
   await pressControl('radio', '4 stars');
   await fillField('Review (optional)', ' Came on time. ');
   await pressButton('Send rating');
 
-  await waitFor(() => expect(getCurrentRoute().name).toBe('Previous'));
+  await screen.findByText('Thank you for your rating.');
   expect(server.getRequests(REVIEW_ROUTE)[0].body).toEqual({ stars: 4, text: 'Came on time.' });
+});
+
+test('goes back once the rating is sent', async () => {
+  const { getCurrentRoute } = await renderRateScreen();
+
+  await pressControl('radio', '4 stars');
+  await pressButton('Send rating');
+
+  await waitFor(() => expect(getCurrentRoute().name).toBe('Previous'));
 });

@@ -1,5 +1,3 @@
-import { formatDay, formatTime } from '../../utils/dates';
-
 const FAST_POLL_INTERVAL_MS = 1500;
 const FAST_POLL_COUNT = 20;
 const SLOW_POLL_INTERVAL_MS = 20_000;
@@ -72,9 +70,4 @@ export function getPollInterval({ state }) {
   return isResultImminent && checkout.charge_status === 'pending'
     ? FAST_POLL_INTERVAL_MS
     : SLOW_POLL_INTERVAL_MS;
-}
-
-/** `Today, 2:30 pm` */
-export function formatDeadline(checkout) {
-  return `${formatDay(checkout.expires_at)}, ${formatTime(checkout.expires_at)}`;
 }

@@ -58,7 +58,7 @@ export const LineItemRow = memo(function LineItemRow({ index, isRemovable, onRem
           style={styles.price}
         />
       </Row>
-      <DetailRow label={`Line ${lineNumber}`} amountKobo={calculateLinesTotal([line])} />
+      <DetailRow label={`Line ${lineNumber} total`} amountKobo={calculateLinesTotal([line])} />
     </Card>
   );
 });

@@ -6,10 +6,10 @@ import {
   Column,
   Divider,
   IconLabel,
+  ListRow,
   Notice,
   Row,
   StatusPill,
-  Touchable,
 } from '../../components';
 import { formatDate } from '../../utils/dates';
 import { formatNaira } from '../../utils/money';
@@ -30,9 +30,9 @@ export function QuoteCard({ quote, job }) {
       <QuoteTerms quote={quote} />
       <OfferNotices offer={quote} job={job} />
       {job.viewer_side === 'client' && (
-        <Touchable onPress={openProfile}>
+        <ListRow onPress={openProfile}>
           <ProfessionalIdentity professional={quote.artisan} />
-        </Touchable>
+        </ListRow>
       )}
       <Divider />
       <LineItemList offer={quote} />

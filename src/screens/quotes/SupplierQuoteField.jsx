@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useController } from 'react-hook-form';
 
-import { Amount, FieldFrame, IconButton, ListRow, RowGroup, SwitchField } from '../../components';
+import { Amount, CheckboxField, FieldFrame, IconButton, ListRow, RowGroup } from '../../components';
 import { formatDate } from '../../utils/dates';
 import { SupplierQuoteSheet } from './SupplierQuoteSheet';
 
@@ -61,7 +61,7 @@ function AttachedQuote({ supplierName, totalKobo, validUntil, onRemove }) {
       >
         <Amount kobo={totalKobo} />
       </ListRow>
-      <SwitchField
+      <CheckboxField
         name="pay_supplier"
         label="Pay the supplier from escrow"
         hint={`The client's payment places the order, so you pay nothing for these materials. The client must then accept by ${formatDate(validUntil)}.`}

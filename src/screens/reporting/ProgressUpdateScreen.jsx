@@ -81,6 +81,12 @@ function ProgressForm({ job, initialDraft, onStartAgain }) {
           tone="warning"
           title="Need an advance? Request it first"
           message="Your first update marks the work as started, and advances end there."
+          actions={[
+            {
+              label: 'Request advance',
+              onPress: () => navigation.navigate('AdvanceRequest', { jobId: job.id }),
+            },
+          ]}
         />
       )}
       <DraftPhotoField

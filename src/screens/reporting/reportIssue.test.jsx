@@ -37,6 +37,15 @@ test('sends the report and opens its job', async () => {
   expect(getCurrentRoute()).toEqual({ name: 'JobDetail', params: { jobId: body.id } });
 });
 
+test('says that an unsent report is kept when the user leaves', async () => {
+  await renderReportIssue();
+  await fillField('Title', 'Leaking sink');
+
+  await pressButton('Back');
+
+  expect(await screen.findByText('Saved in Drafts. It has not been sent.')).toBeOnTheScreen();
+});
+
 test('names every missing field at once', async () => {
   await renderReportIssue({ params: {} });
 

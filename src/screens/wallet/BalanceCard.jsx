@@ -34,13 +34,7 @@ function Figure({ label, kobo, variant, style }) {
       <AppText variant="caption" color="escrowTint">
         {label}
       </AppText>
-      <Amount
-        kobo={kobo}
-        variant={variant}
-        color="textInverse"
-        numberOfLines={1}
-        adjustsFontSizeToFit
-      />
+      <Amount kobo={kobo} variant={variant} color="textInverse" />
     </Column>
   );
 }

@@ -1,47 +1,43 @@
 import { useState } from 'react';
 import { useController } from 'react-hook-form';
-import { Keyboard } from 'react-native';
 
 import { useBanks } from '../../api/wallet';
 import {
   BottomSheet,
   ChoiceRow,
   Divider,
-  FieldFrame,
   PagedList,
-  PickerBox,
+  PickerField,
   SearchInput,
-  Touchable,
 } from '../../components';
 
 /** Holds the code of a bank, chosen from a searchable list. */
 export function BankField({ name, label }) {
-  const { field, fieldState } = useController({ name });
+  const controller = useController({ name });
+  const { field } = controller;
   const query = useBanks();
-  const [isOpen, setIsOpen] = useState(false);
-  const bankName = query.data?.find(bank => bank.code === field.value)?.name;
 
-  function openSheet() {
-    Keyboard.dismiss();
-    setIsOpen(true);
-  }
+  function renderPicker(onClose) {
+    function selectBank(code) {
+      field.onChange(code);
+      onClose();
+    }
 
-  function selectBank(code) {
-    field.onChange(code);
-    setIsOpen(false);
+    return (
+      <BottomSheet title="Choose your bank" isScrollable={false} onClose={onClose}>
+        <BankList query={query} selectedCode={field.value} onSelect={selectBank} />
+      </BottomSheet>
+    );
   }
 
   return (
-    <FieldFrame label={label} error={fieldState.error} focusRef={field.ref}>
-      <Touchable aria-label={label} aria-valuetext={bankName} onPress={openSheet}>
-        <PickerBox text={bankName} placeholder="Choose your bank" hasError={fieldState.invalid} />
-      </Touchable>
-      {isOpen && (
-        <BottomSheet title="Choose your bank" isScrollable={false} onClose={() => setIsOpen(false)}>
-          <BankList query={query} selectedCode={field.value} onSelect={selectBank} />
-        </BottomSheet>
-      )}
-    </FieldFrame>
+    <PickerField
+      controller={controller}
+      label={label}
+      text={query.data?.find(bank => bank.code === field.value)?.name}
+      placeholder="Choose your bank"
+      renderPicker={renderPicker}
+    />
   );
 }
 

@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 import { AppText, Card, Column, IconTile, Row, StatusPill } from '../../components';
 import { useOpenLink } from '../../hooks/useOpenLink';
 import { spacing } from '../../theme';
-import { formatDay, formatTime } from '../../utils/dates';
+import { formatDayAndTime } from '../../utils/dates';
 import { formatNaira } from '../../utils/money';
 
 const KINDS = {
@@ -36,7 +36,7 @@ export function TransactionCard({ transaction }) {
             {title}
           </AppText>
           <Row justify="space-between" isWrapping>
-            <AppText variant="caption">{`${formatDay(at)}, ${formatTime(at)}`}</AppText>
+            <AppText variant="caption">{formatDayAndTime(at)}</AppText>
             {kind === 'withdrawal' && <StatusPill {...WITHDRAWAL_STATUSES[status]} />}
           </Row>
           {status === 'failed' && (

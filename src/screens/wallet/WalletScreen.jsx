@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 
 import { useWallet, useWalletTransactions } from '../../api/wallet';
 import { useActiveRole } from '../../auth/SessionContext';
-import { Button, PagedList, Row, Screen, SectionHeader } from '../../components';
+import { Button, PagedList, Row, Screen, Section } from '../../components';
 import { isProfessionalRole } from '../../utils/roles';
 import { BalanceCard } from './BalanceCard';
 import { TransactionCard } from './TransactionCard';
@@ -63,7 +63,7 @@ function WalletSummary({ wallet }) {
         />
       </Row>
       <WithdrawalHoldNotice wallet={wallet} />
-      <SectionHeader title="Transactions" />
+      <Section title="Transactions" />
     </>
   );
 }

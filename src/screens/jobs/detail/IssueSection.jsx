@@ -26,7 +26,7 @@ export function IssueSection({ job }) {
   return (
     <Section title="The issue" actionLabel="View map" onAction={openMap}>
       <Card>
-        <PhotoStrip photos={job.photos} size={92} />
+        <PhotoStrip photos={job.photos} size={128} />
         <AppText>{job.description}</AppText>
         <Divider />
         <Column gap="xs">

@@ -3,7 +3,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useConfirmJob, useMarkJobDone } from '../../../api/jobs';
 import { Button, Row, useConfirmation, useToast } from '../../../components';
 import { useJobDrafts } from '../../../offline/DraftsContext';
-import { useReleaseConfirmation } from '../../payments/useReleaseConfirmation';
+import { RateButton, ReleaseButton } from '../../payments/SettlementButtons';
 import { AcceptButton, canAccept } from '../../quotes/OfferActions';
 import { isSent } from '../../quotes/offerStatus';
 import { ApproveButton, RejectButton } from '../DecisionButtons';
@@ -24,7 +24,7 @@ export function renderJobFooter(job) {
     return <ProgressButtons job={job} />;
   }
   if (isAllowed(job, 'rate')) {
-    return <RateButton job={job} />;
+    return <RateButton escrow={job.escrow} side={job.viewer_side} />;
   }
   return renderAcceptButton(job);
 }
@@ -55,12 +55,12 @@ function IssueDecision({ job }) {
 
 function ConfirmButton({ job }) {
   const confirmJob = useConfirmJob(job.id);
-  const confirmRelease = useReleaseConfirmation();
   return (
-    <Button
+    <ReleaseButton
       label="Confirm completion"
       isDisabled={!isAllowed(job, 'confirm')}
-      onPress={() => confirmRelease({ escrow: job.escrow, onConfirm: confirmJob.mutateAsync })}
+      escrow={job.escrow}
+      onConfirm={confirmJob.mutateAsync}
     />
   );
 }
@@ -107,17 +107,4 @@ function MarkDoneButton({ job }) {
   }
 
   return <Button label="Mark as done" isFlexible onPress={confirmDone} />;
-}
-
-function RateButton({ job }) {
-  const isClient = job.viewer_side === 'client';
-  const subject = isClient ? job.escrow.payee : job.escrow.payer;
-  return (
-    <RouteButton
-      label={isClient ? 'Rate the artisan' : 'Rate the client'}
-      icon="star-outline"
-      routeName="Rate"
-      params={{ refType: 'job', refId: job.id, subjectName: subject.name }}
-    />
-  );
 }

@@ -13,7 +13,7 @@ import {
   Section,
 } from '../../../components';
 import { colors, spacing } from '../../../theme';
-import { formatDay, formatTime } from '../../../utils/dates';
+import { formatDayAndTime } from '../../../utils/dates';
 import { joinParts } from '../../../utils/text';
 import { describeEvent } from './describeEvent';
 
@@ -61,10 +61,7 @@ function EventRow({ event, isOldest }) {
         <Column gap="none">
           <AppText variant="bodyStrong">{title}</AppText>
           <AppText variant="caption">
-            {joinParts(
-              actor.id === user.id ? 'You' : actor.name,
-              `${formatDay(at)}, ${formatTime(at)}`,
-            )}
+            {joinParts(actor.id === user.id ? 'You' : actor.name, formatDayAndTime(at))}
           </AppText>
         </Column>
         {Boolean(note) && <AppText>{note}</AppText>}

@@ -12,7 +12,7 @@ import {
   useConfirmation,
   useToast,
 } from '../../../components';
-import { formatTimeWindow } from '../../../utils/dates';
+import { formatDay, formatTimeRange } from '../../../utils/dates';
 import { isAllowed } from './jobFacts';
 
 function isFuture(instant) {
@@ -21,6 +21,10 @@ function isFuture(instant) {
 
 function isUpcoming({ status, ends_at }) {
   return (status === 'proposed' || status === 'accepted') && isFuture(ends_at);
+}
+
+function formatVisitTime({ starts_at, ends_at }) {
+  return `${formatDay(starts_at)}\n${formatTimeRange(starts_at, ends_at)}`;
 }
 
 export function VisitSection({ job }) {
@@ -50,7 +54,7 @@ function ReceivedProposal({ visit, job }) {
       <ListRow
         icon="calendar-clock-outline"
         tone="warning"
-        title={formatTimeWindow(visit.starts_at, visit.ends_at)}
+        title={formatVisitTime(visit)}
         subtitle={`Proposed by ${visit.proposer.name}`}
       />
       <Row>
@@ -99,8 +103,8 @@ function ScheduledVisit({ visit, job }) {
       <ListRow
         icon={isAgreed ? 'calendar-check-outline' : 'calendar-clock-outline'}
         tone={isAgreed ? 'success' : 'warning'}
-        title={isAgreed ? 'Agreed' : `Waiting for the ${otherSide}`}
-        subtitle={formatTimeWindow(visit.starts_at, visit.ends_at)}
+        title={formatVisitTime(visit)}
+        subtitle={isAgreed ? 'Agreed' : `Waiting for the ${otherSide}`}
         trailing={
           isFuture(visit.starts_at) && (
             <IconButton
