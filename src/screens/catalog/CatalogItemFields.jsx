@@ -1,6 +1,7 @@
 import { useWatch } from 'react-hook-form';
 
-import { AmountField, Column, IntegerField, PhotoField, Row, TextField } from '../../components';
+import { AmountField, Column, IntegerField, PhotoField, TextField } from '../../components';
+import { FieldRow } from '../../components/form/FieldRow';
 import { UnitSuggestions } from './UnitSuggestions';
 
 export function CatalogItemFields() {
@@ -31,16 +32,15 @@ export function CatalogItemFields() {
 export function PriceAndStockFields() {
   const unit = useWatch({ name: 'unit' }).trim();
   return (
-    <Row gap="md" align="flex-start">
+    <FieldRow>
       <AmountField
         name="price_kobo"
         label="Price"
         hint={unit && `Per ${unit}`}
         nextName="stock"
         selectTextOnFocus
-        isFlexible
       />
-      <IntegerField name="stock" label="In stock" hint="Orders reduce it" isFlexible />
-    </Row>
+      <IntegerField name="stock" label="In stock" hint="Orders reduce it" />
+    </FieldRow>
   );
 }

@@ -1,13 +1,7 @@
 import { useWatch } from 'react-hook-form';
 
-import {
-  AmountField,
-  DateField,
-  EmailField,
-  Row,
-  SegmentedField,
-  TextField,
-} from '../../components';
+import { AmountField, DateField, EmailField, SegmentedField, TextField } from '../../components';
+import { FieldRow } from '../../components/form/FieldRow';
 
 const RENT_CYCLE_OPTIONS = [
   { value: 'yearly', label: 'Yearly' },
@@ -47,9 +41,9 @@ export function RentFields() {
 export function TermFields() {
   const startDate = useWatch({ name: 'start_date' });
   return (
-    <Row align="flex-start">
-      <DateField name="start_date" label="First day" isFlexible />
-      <DateField name="end_date" label="Last day" minimumDate={startDate} isFlexible />
-    </Row>
+    <FieldRow>
+      <DateField name="start_date" label="First day" />
+      <DateField name="end_date" label="Last day" minimumDate={startDate} />
+    </FieldRow>
   );
 }

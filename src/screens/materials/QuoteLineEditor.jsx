@@ -11,6 +11,7 @@ import {
   QuantityField,
   Row,
 } from '../../components';
+import { FieldRow } from '../../components/form/FieldRow';
 import { formatUnitQuantity } from '../../utils/units';
 import { NewCatalogItemSheet } from '../catalog/NewCatalogItemSheet';
 import { CatalogPickerSheet } from './CatalogPickerSheet';
@@ -69,23 +70,21 @@ export const QuoteLineEditor = memo(function QuoteLineEditor({
 
 function PriceFields({ path, requestedItem, catalogItem }) {
   return (
-    <Row gap="md" align="flex-start">
+    <FieldRow>
       <QuantityField
         name={`${path}.qty`}
         label="Quantity"
         aria-label={`Quantity of ${requestedItem.name}`}
         hint={`${formatUnitQuantity(catalogItem.stock, catalogItem.unit)} in stock`}
         nextName={`${path}.unit_kobo`}
-        isFlexible
       />
       <AmountField
         name={`${path}.unit_kobo`}
         label="Price"
         aria-label={`Price of ${requestedItem.name}`}
         hint={`Per ${catalogItem.unit}`}
-        isFlexible
       />
-    </Row>
+    </FieldRow>
   );
 }
 

@@ -1,6 +1,7 @@
 import { useFieldArray } from 'react-hook-form';
 
-import { Button, Card, IconButton, QuantityField, Row, TextField } from '../../components';
+import { Button, Card, IconButton, QuantityField, TextField } from '../../components';
+import { FieldRow } from '../../components/form/FieldRow';
 import { UnitSuggestions } from '../catalog/UnitSuggestions';
 import { EMPTY_ITEM, MAX_REQUEST_ITEMS } from './materialRequestForm';
 
@@ -44,22 +45,20 @@ function ItemCard({ index, onRemove }) {
         trailing={removeButton}
         nextName={`${path}.qty`}
       />
-      <Row gap="md" align="flex-start">
+      <FieldRow>
         <QuantityField
           name={`${path}.qty`}
           label="Quantity"
           aria-label={`Quantity of item ${itemNumber}`}
           nextName={`${path}.unit`}
-          isFlexible
         />
         <TextField
           name={`${path}.unit`}
           label="Unit"
           aria-label={`Unit of item ${itemNumber}`}
           autoCapitalize="none"
-          isFlexible
         />
-      </Row>
+      </FieldRow>
       <UnitSuggestions name={`${path}.unit`} />
     </Card>
   );

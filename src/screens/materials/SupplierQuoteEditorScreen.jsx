@@ -11,10 +11,10 @@ import {
   IconLabel,
   IntegerField,
   QueryGate,
-  Row,
   Section,
   useZodForm,
 } from '../../components';
+import { FieldRow } from '../../components/form/FieldRow';
 import { addToDate, getToday } from '../../utils/dates';
 import { formatJobLocation } from '../jobs/formatJobLocation';
 import { QuoteLineEditor } from './QuoteLineEditor';
@@ -88,21 +88,15 @@ function QuoteForm({ request, suggestions }) {
         />
       ))}
       <Section title="Delivery and validity">
-        <Row gap="md" align="flex-start">
+        <FieldRow>
           <AmountField
             name="delivery_kobo"
             label="Delivery fee"
             hint="0 if it is free"
             nextName="delivery_days"
-            isFlexible
           />
-          <IntegerField
-            name="delivery_days"
-            label="Days to deliver"
-            hint="0 for the same day"
-            isFlexible
-          />
-        </Row>
+          <IntegerField name="delivery_days" label="Days to deliver" hint="0 for the same day" />
+        </FieldRow>
         <DateField
           name="valid_until"
           label="Prices valid until"

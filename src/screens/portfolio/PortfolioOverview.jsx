@@ -91,7 +91,7 @@ const styles = StyleSheet.create({
     flexGrow: 1,
     alignItems: 'center',
     gap: spacing.xs,
-    paddingVertical: spacing.xs,
+    padding: spacing.xs,
   },
   figure: { minHeight: TOUCH_TARGET_SIZE, justifyContent: 'center' },
 });

@@ -1,6 +1,7 @@
 import { useState } from 'react';
 
-import { AppText, Column, Row, SegmentedControl, Select } from '../../components';
+import { AppText, Column, SegmentedControl, Select } from '../../components';
+import { FieldRow } from '../../components/form/FieldRow';
 import {
   getRecentRange,
   listMonthOptions,
@@ -50,22 +51,20 @@ function CustomRange({ range, onChange }) {
   const options = listMonthOptions('MMM YYYY');
   return (
     <>
-      <Row align="flex-start">
+      <FieldRow>
         <Select
           label="From"
           options={options}
           value={range.from}
           onChange={from => onChange(setRangeStart(range, from))}
-          isFlexible
         />
         <Select
           label="To"
           options={options}
           value={range.to}
           onChange={to => onChange(setRangeEnd(range, to))}
-          isFlexible
         />
-      </Row>
+      </FieldRow>
       <AppText variant="caption">Up to {MAX_RANGE_MONTH_COUNT} months at a time.</AppText>
     </>
   );

@@ -20,7 +20,7 @@ export function TotalCard({ label, amountKobo, caption, months, color }) {
     <Card gap="sm">
       <Column accessible gap="none">
         <AppText variant="label">{label}</AppText>
-        <Amount kobo={amountKobo} variant="display" numberOfLines={1} adjustsFontSizeToFit />
+        <Amount kobo={amountKobo} variant="display" />
         <AppText variant="caption">{caption}</AppText>
       </Column>
       {amountKobo > 0 && months.length > 1 && (
