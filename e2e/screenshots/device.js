@@ -15,7 +15,6 @@ const MAX_FULL_HEIGHT = 3000;
 export class Device {
   consoleErrors = [];
   #rewriteResponse;
-  #lastResponseTime = 0;
 
   /** Every option but `baseURL` becomes a property of the device. */
   static async create(browser, { baseURL, ...options }) {
@@ -23,10 +22,10 @@ export class Device {
     const page = await context.newPage();
     const device = Object.assign(new Device(), options, { page });
     await page.addInitScript(holdRequests);
-    await page.exposeFunction('rewriteResponse', response => {
-      device.#lastResponseTime = Date.now();
-      return device.#rewriteResponse?.(response) ?? response;
-    });
+    await page.exposeFunction(
+      'rewriteResponse',
+      response => device.#rewriteResponse?.(response) ?? response,
+    );
     // A socket that never connects sends no event that would add a round trip.
     await page.routeWebSocket(/socket\.io/, () => {});
     page.on('pageerror', error => device.consoleErrors.push(error.stack));
@@ -55,7 +54,10 @@ export class Device {
 
   /** Starts again with the saved cache, and leaves the first requests unanswered. */
   async restartApp() {
-    await this.page.waitForFunction(isCacheSavedSince, this.#lastResponseTime);
+    const startTime = Date.now();
+    // Saves are throttled. A return to the foreground causes one more, which has every response.
+    await this.page.locator('body').dispatchEvent('visibilitychange');
+    await this.page.waitForFunction(isCacheSavedSince, startTime);
     await this.page.reload();
     await this.waitForRender();
   }
