@@ -3,8 +3,8 @@ import { StyleSheet, Text } from 'react-native';
 import { colors, typography } from '../theme';
 import { formatNaira } from '../utils/money';
 
-// Above this size, the largest amount would wrap in a card on a 360 dp screen.
-const MAX_AMOUNT_FONT_SIZE = 32;
+// Body text can double. Larger text stops here, where the largest amount still fits a card's width.
+const MAX_SCALED_FONT_SIZE = 32;
 
 /** `variant` is a key of `typography`, and `color` a key of `colors`. Captions default to grey. */
 export function AppText({ variant = 'body', color, align, isFlexible, style, ...props }) {
@@ -12,6 +12,7 @@ export function AppText({ variant = 'body', color, align, isFlexible, style, ...
   const appearance = { color: colors[colorName], textAlign: align };
   return (
     <Text
+      maxFontSizeMultiplier={MAX_SCALED_FONT_SIZE / typography[variant].fontSize}
       style={[typography[variant], appearance, isFlexible && styles.flexible, style]}
       {...props}
     />
@@ -20,12 +21,7 @@ export function AppText({ variant = 'body', color, align, isFlexible, style, ...
 
 export function Amount({ kobo, variant = 'bodyStrong', style, ...props }) {
   return (
-    <AppText
-      variant={variant}
-      maxFontSizeMultiplier={MAX_AMOUNT_FONT_SIZE / typography[variant].fontSize}
-      style={[styles.amount, style]}
-      {...props}
-    >
+    <AppText variant={variant} style={[styles.amount, style]} {...props}>
       {formatNaira(kobo)}
     </AppText>
   );

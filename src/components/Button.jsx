@@ -49,6 +49,8 @@ export function Button({
         variant={isCompact ? 'label' : 'bodyStrong'}
         color={text}
         align="center"
+        // A button that shares a row would otherwise break inside a word.
+        {...(isFlexible && { maxFontSizeMultiplier: 1.5 })}
         style={styles.label}
       >
         {label}
@@ -71,7 +73,7 @@ const styles = StyleSheet.create({
     borderWidth: 1,
   },
   compact: { paddingHorizontal: spacing.md, gap: spacing.xs },
-  flexible: { flex: 1, paddingHorizontal: spacing.sm },
+  flexible: { flex: 1, alignSelf: 'stretch', paddingHorizontal: spacing.sm },
   disabled: { opacity: 0.45 },
   label: { flexShrink: 1 },
 });

@@ -45,5 +45,5 @@ const styles = StyleSheet.create({
   outlined: { backgroundColor: colors.background, borderWidth: 1, borderColor: colors.border },
   filled: { backgroundColor: colors.primary },
   disabled: { opacity: 0.45 },
-  badge: { position: 'absolute', top: 0, right: 0 },
+  badge: { position: 'absolute', top: -2, right: -4 },
 });

@@ -36,7 +36,12 @@ export function SegmentedControl({ label, options, value, onChange }) {
 }
 
 const styles = StyleSheet.create({
-  track: { flexDirection: 'row', borderRadius: radii.pill, backgroundColor: colors.surfaceMuted },
+  track: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    borderRadius: TOUCH_TARGET_SIZE / 2,
+    backgroundColor: colors.surfaceMuted,
+  },
   target: { flexGrow: 1, flexShrink: 1, height: TOUCH_TARGET_SIZE, padding: spacing.xs },
   segment: {
     flex: 1,

@@ -2,7 +2,7 @@ import { AppText } from './AppText';
 
 export function Wordmark() {
   return (
-    <AppText role="heading" variant="display" maxFontSizeMultiplier={1.2}>
+    <AppText role="heading" variant="display">
       Ulo
       <AppText variant="display" color="primary">
         fix

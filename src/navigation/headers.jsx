@@ -8,6 +8,8 @@ import { AppText, Column, IconButton, Row, SegmentedControl, Wordmark } from '..
 import { colors, spacing } from '../theme';
 import { ROLES } from '../utils/roles';
 
+const HEADER_TEXT_PROPS = { numberOfLines: 1, maxFontSizeMultiplier: 1.3 };
+
 /** The header of each role's first tab. */
 export function HomeHeader({ right }) {
   const { roles } = useCurrentUser();
@@ -32,7 +34,7 @@ export function HomeHeader({ right }) {
 export function TabHeader({ title, right }) {
   return (
     <HeaderBar right={right} hasBell>
-      <AppText role="heading" variant="title" numberOfLines={1}>
+      <AppText role="heading" variant="title" {...HEADER_TEXT_PROPS}>
         {title}
       </AppText>
     </HeaderBar>
@@ -48,11 +50,11 @@ export function StackHeader({ title, subtitle, right }) {
   );
   return (
     <HeaderBar left={backButton} right={right}>
-      <AppText role="heading" variant="heading" numberOfLines={1}>
+      <AppText role="heading" variant="heading" {...HEADER_TEXT_PROPS}>
         {title}
       </AppText>
       {Boolean(subtitle) && (
-        <AppText variant="caption" numberOfLines={1}>
+        <AppText variant="caption" {...HEADER_TEXT_PROPS}>
           {subtitle}
         </AppText>
       )}

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 
 import { useActiveRole, useCurrentUser } from '../../auth/SessionContext';
-import { Avatar, ListRow, RowGroup, Screen, Section, StatusPill } from '../../components';
+import { AppText, Avatar, ListRow, RowGroup, Screen, Section, StatusPill } from '../../components';
 import { isProfessionalRole } from '../../utils/roles';
 import { useVerification } from '../onboarding/useVerification';
 import { buildAccountMenu } from './accountMenu';
@@ -17,9 +17,12 @@ export function AccountScreen({ navigation }) {
         <ListRow
           leading={<Avatar name={user.name} size={40} />}
           title={user.name}
-          subtitle={user.email}
           onPress={() => navigation.navigate('EditProfile')}
-        />
+        >
+          <AppText variant="caption" numberOfLines={1}>
+            {user.email}
+          </AppText>
+        </ListRow>
         {isProfessionalRole(activeRole) && <VerificationRow kind={activeRole} />}
         <ListRow
           icon="cog-outline"

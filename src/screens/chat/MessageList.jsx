@@ -60,17 +60,16 @@ export function MessageList({ threadId, query, counterpartId }) {
   }
 
   return (
-    <Column gap="none" isFlexible onLayout={handleLayout}>
+    <Column gap="none" isFlexible onLayout={handleLayout} style={styles.frame}>
       <FlashList
         ref={listRef}
+        tabIndex={0}
         data={items}
         keyExtractor={item => item.id}
         renderItem={renderItem}
         ListHeaderComponent={
           history.hasEarlier ? <HistoryStatus history={history} /> : <SafetyNotice />
         }
-        // The list leaves padding out when it aligns a short chat to the bottom, but not a footer.
-        ListFooterComponent={<Column style={styles.footer} />}
         onScroll={handleScroll}
         onStartReached={history.loadEarlier}
         maintainVisibleContentPosition={SCROLL_ANCHORING}
@@ -140,7 +139,8 @@ function EmptyChat() {
 
 const styles = StyleSheet.create({
   content: { paddingHorizontal: spacing.md, paddingTop: spacing.md },
-  footer: { height: spacing.md },
+  // Padding inside the list would push a short, bottom-aligned chat under the header.
+  frame: { paddingBottom: spacing.sm },
   latestButton: { position: 'absolute', right: spacing.sm, bottom: spacing.sm },
   emptyContent: { flexGrow: 1 },
 });

@@ -37,7 +37,11 @@ export function ThreadCard({ thread }) {
             <AppText variant="bodyStrong" numberOfLines={1} isFlexible>
               {name}
             </AppText>
-            <AppText variant="caption" color={isUnread ? 'primary' : undefined}>
+            <AppText
+              variant="caption"
+              color={isUnread ? 'primary' : undefined}
+              maxFontSizeMultiplier={1.3}
+            >
               {formatRelativeTime(thread.updated_at)}
             </AppText>
           </Row>

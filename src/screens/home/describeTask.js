@@ -26,7 +26,7 @@ const TASK_KINDS = {
     icon: 'package-variant-closed-check',
     tone: 'escrow',
   },
-  rent_due: { action: 'Rent is due', icon: 'cash-clock', tone: 'danger' },
+  rent_due: { action: 'Unpaid rent', icon: 'cash-clock', tone: 'danger' },
   lease_expiring: { action: 'Lease ends soon', icon: 'calendar-alert-outline', tone: 'warning' },
 };
 

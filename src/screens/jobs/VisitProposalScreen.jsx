@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 import { useProposeVisit } from '../../api/jobs';
-import { DateField, FormScreen, Intro, Row, TimeField, useZodForm } from '../../components';
+import { DateField, FieldRow, FormScreen, Intro, TimeField, useZodForm } from '../../components';
 import { useStableId } from '../../hooks/useStableId';
 import { addToDate, getToday, toInstant } from '../../utils/dates';
 import { dateSchema, timeSchema } from '../../utils/schemas';
@@ -50,10 +50,10 @@ export function VisitProposalScreen({ route, navigation }) {
         minimumDate={today}
         maximumDate={addToDate(today, MAX_LEAD_TIME)}
       />
-      <Row align="flex-start">
-        <TimeField name="startTime" label="From" isFlexible />
-        <TimeField name="endTime" label="Until" isFlexible />
-      </Row>
+      <FieldRow>
+        <TimeField name="startTime" label="From" />
+        <TimeField name="endTime" label="Until" />
+      </FieldRow>
     </FormScreen>
   );
 }

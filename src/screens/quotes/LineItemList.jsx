@@ -1,4 +1,7 @@
+import { StyleSheet } from 'react-native';
+
 import { Amount, AppText, Column, DetailRow, Divider, Row } from '../../components';
+import { spacing } from '../../theme';
 import { formatNaira } from '../../utils/money';
 import { formatQuantity } from '../../utils/quantity';
 import { joinParts } from '../../utils/text';
@@ -25,13 +28,17 @@ function LineItem({ item }) {
   const source = item.from_supplier ? 'From supplier' : LINE_TYPE_LABELS[item.type];
   return (
     <Column gap="none">
-      <Row align="flex-start" gap="md">
-        <AppText isFlexible>{item.desc}</AppText>
-        <Amount kobo={item.total_kobo} variant="body" />
+      <AppText>{item.desc}</AppText>
+      <Row gap="none" justify="space-between" isWrapping>
+        <AppText variant="caption">
+          {joinParts(source, `${formatQuantity(item.qty)} × ${formatNaira(item.unit_kobo)}`)}
+        </AppText>
+        <Amount kobo={item.total_kobo} variant="body" align="right" style={styles.total} />
       </Row>
-      <AppText variant="caption">
-        {joinParts(source, `${formatQuantity(item.qty)} × ${formatNaira(item.unit_kobo)}`)}
-      </AppText>
     </Column>
   );
 }
+
+const styles = StyleSheet.create({
+  total: { flexGrow: 1, paddingLeft: spacing.sm },
+});

@@ -1,11 +1,11 @@
 import { memo } from 'react';
 import { useWatch } from 'react-hook-form';
-import { StyleSheet } from 'react-native';
 
 import {
   AmountField,
   Card,
   DetailRow,
+  FieldRow,
   IconButton,
   QuantityField,
   Row,
@@ -43,26 +43,20 @@ export const LineItemRow = memo(function LineItemRow({ index, isRemovable, onRem
         placeholder={PLACEHOLDERS[line.type]}
         nextName={`${name}.qty`}
       />
-      <Row align="flex-start">
+      <FieldRow>
         <QuantityField
           name={`${name}.qty`}
           label="Quantity"
           aria-label={`Quantity, line ${lineNumber}`}
           nextName={`${name}.unit_kobo`}
-          isFlexible
         />
         <AmountField
           name={`${name}.unit_kobo`}
           label="Unit price"
           aria-label={`Unit price, line ${lineNumber}`}
-          style={styles.price}
         />
-      </Row>
+      </FieldRow>
       <DetailRow label={`Line ${lineNumber} total`} amountKobo={calculateLinesTotal([line])} />
     </Card>
   );
-});
-
-const styles = StyleSheet.create({
-  price: { flex: 2 },
 });

@@ -1,7 +1,14 @@
 import { useNavigation } from '@react-navigation/native';
 
 import { useCreateQuote, useJob } from '../../api/jobs';
-import { DateField, FormScreen, IntegerField, QueryGate, Row, useZodForm } from '../../components';
+import {
+  DateField,
+  FieldRow,
+  FormScreen,
+  IntegerField,
+  QueryGate,
+  useZodForm,
+} from '../../components';
 import { useStableId } from '../../hooks/useStableId';
 import { getToday } from '../../utils/dates';
 import { LineItemsField } from './LineItemsField';
@@ -33,10 +40,10 @@ function QuoteForm({ job }) {
     >
       <LineItemsField />
       <SupplierQuoteField jobId={job.id} />
-      <Row align="flex-start">
-        <IntegerField name="days" label="Days to finish" isFlexible />
-        <DateField name="valid_until" label="Valid until" minimumDate={getToday()} isFlexible />
-      </Row>
+      <FieldRow>
+        <IntegerField name="days" label="Days to finish" />
+        <DateField name="valid_until" label="Valid until" minimumDate={getToday()} />
+      </FieldRow>
     </FormScreen>
   );
 }

@@ -36,7 +36,9 @@ export function TransactionCard({ transaction }) {
             {title}
           </AppText>
           <Row justify="space-between" isWrapping>
-            <AppText variant="caption">{formatDayAndTime(at)}</AppText>
+            <AppText variant="caption" isFlexible>
+              {formatDayAndTime(at)}
+            </AppText>
             {kind === 'withdrawal' && <StatusPill {...WITHDRAWAL_STATUSES[status]} />}
           </Row>
           {status === 'failed' && (
