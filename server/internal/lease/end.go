@@ -17,14 +17,14 @@ import (
 var errEndTooLate = apperror.NewInvalidField("end_after_term", "end_date", "Choose a day within the lease. To extend it, renew it.")
 
 // EndLease makes request.EndDate the last day of leaseID, and cancels the tenant's renewals that have
-// not begun. Rent that fell due earlier stays owed in full. A lease that has not begun is cancelled
-// by a date before its start.
+// not begun. Rent that fell due earlier stays owed in full. A date before its start cancels a lease
+// that has not begun, or one that nobody was invited to and that has no rent recorded.
 func (s *Service) EndLease(ctx context.Context, userID, leaseID uuid.UUID, request api.EndLeaseRequest) (api.Lease, error) {
 	return s.runAction(ctx, userID, leaseID, api.LeaseActionEnd, func(tx *database.Session, row *leaseRow) (uuid.UUID, error) {
 		if request.EndDate.After(row.EndDate) {
 			return uuid.Nil, errEndTooLate
 		}
-		if hasBegun := !row.StartDate.After(tx.GetToday()); hasBegun && request.EndDate.Before(row.StartDate) {
+		if request.EndDate.Before(row.StartDate) && !row.isCancellable(tx.GetToday()) {
 			return uuid.Nil, errEndBeforeStart
 		}
 		var renewals []*leaseRow
@@ -37,6 +37,13 @@ func (s *Service) EndLease(ctx context.Context, userID, leaseID uuid.UUID, reque
 		}
 		return leaseID, endLeases(tx, append(renewals, row), request.EndDate)
 	})
+}
+
+// isCancellable lets a lease entered by mistake be undone when it has no invitation to revoke.
+// An erased tenant's lease has no name either, so it keeps its arrears.
+func (row *leaseRow) isCancellable(today calendar.Date) bool {
+	hasOnlyName := row.InviteEmail == "" && row.OffplatformTenantName != ""
+	return row.StartDate.After(today) || (hasOnlyName && row.PaidKobo == 0)
 }
 
 func endLeases(tx *database.Session, rows []*leaseRow, lastDay calendar.Date) error {

@@ -117,6 +117,32 @@ func TestEndingCannotEraseRentOfLeaseThatHasBegun(t *testing.T) {
 	require.Equal(t, "end_before_start", fixture.endLease(t, current.ID, current.StartDate.AddDays(-1)).Error.Code)
 }
 
+func (v vacancy) createUninvitedLease(t *testing.T) api.Lease {
+	t.Helper()
+	request := v.buildMonthlyRequest(t)
+	request.InviteEmail, request.OffplatformTenantName = "", new("Mama Nkechi")
+	return v.createLease(t, request)
+}
+
+func TestCancellingUninvitedLeaseClearsItsRent(t *testing.T) {
+	t.Parallel()
+	fixture := createVacancy(t)
+	current := fixture.createUninvitedLease(t)
+
+	actual := testserver.DecodeBody[api.Lease](t, fixture.endLease(t, current.ID, current.StartDate.AddDays(-1)))
+
+	require.Zero(t, actual.ArrearsKobo)
+}
+
+func TestUninvitedLeaseWithRecordedRentCannotBeCancelled(t *testing.T) {
+	t.Parallel()
+	fixture := createVacancy(t)
+	current := fixture.createUninvitedLease(t)
+	fixture.recordRent(t, current.ID, money.Naira)
+
+	require.Equal(t, "end_before_start", fixture.endLease(t, current.ID, current.StartDate.AddDays(-1)).Error.Code)
+}
+
 func TestLeaseEndsByItselfAndWithdrawsItsInvitation(t *testing.T) {
 	t.Parallel()
 	fixture := createVacancy(t)

@@ -22,6 +22,7 @@ const endSchema = z.object({ end_date: dateSchema });
 export function LeaseActions({ lease }) {
   const navigation = useNavigation();
   const params = { leaseId: lease.id };
+  const canEnd = lease.allowed_actions.includes('end');
   return (
     <Section title="Manage">
       <RowGroup>
@@ -46,11 +47,17 @@ export function LeaseActions({ lease }) {
           title="Correct a mistake"
           onPress={() => navigation.navigate('EditLease', params)}
         />
-        {lease.allowed_actions.includes('end') &&
-          (hasLeaseBegun(lease) ? <EndLeaseRow lease={lease} /> : <CancelLeaseRow lease={lease} />)}
+        {canEnd && hasLeaseBegun(lease) && <EndLeaseRow lease={lease} />}
+        {canEnd && isCancellable(lease) && <CancelLeaseRow lease={lease} />}
       </RowGroup>
     </Section>
   );
+}
+
+/** A lease that has begun and has an invitation is cancelled by revoking that. */
+function isCancellable(lease) {
+  const hasOnlyName = lease.invite_email === '' && Boolean(lease.offplatform_tenant_name);
+  return !hasLeaseBegun(lease) || (hasOnlyName && lease.paid_kobo === 0);
 }
 
 function EndLeaseRow({ lease }) {
@@ -102,7 +109,7 @@ function CancelLeaseRow({ lease }) {
   function confirmCancellation() {
     confirm({
       title: 'Cancel this lease?',
-      message: 'It has not started, so no rent will be owed on it.',
+      message: 'Do this if the tenant is not taking the unit. No rent will be owed on the lease.',
       confirmLabel: 'Cancel the lease',
       isDestructive: true,
       // The server cancels a lease that is ended before its first day.

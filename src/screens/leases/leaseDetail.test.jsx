@@ -114,6 +114,26 @@ test('invites a tenant who was entered without an email', async () => {
   expect(server.getRequests(route)[0].body).toEqual({ invite_email: 'amina@example.com' });
 });
 
+test('cancels a lease that was entered by name and has no rent recorded', async () => {
+  const route = 'POST /leases/lease-1/end';
+  const { server } = await renderLease({
+    detail: buildLeaseDetail({
+      tenant: undefined,
+      invite_email: '',
+      offplatform_tenant_name: 'Mama Nkechi',
+      paid_kobo: 0,
+    }),
+    responses: { [route]: {} },
+  });
+  await pressButton('Cancel lease');
+
+  await pressButton('Cancel the lease');
+
+  await waitFor(() =>
+    expect(server.getRequests(route)).toMatchObject([{ body: { end_date: '2026-02-28' } }]),
+  );
+});
+
 test('warns that revoking an invitation cancels the lease', async () => {
   await renderLease({
     detail: buildLeaseDetail({
