@@ -10,15 +10,15 @@ export function LeaseCard({ lease, title, subtitle, onPress }) {
   const openLease = () => navigation.navigate('LeaseDetail', { leaseId: lease.id });
   return (
     <Card gap="sm" onPress={onPress ?? openLease}>
-      <Row align="flex-start">
-        <Column gap="none" isFlexible>
-          <AppText variant="bodyStrong" numberOfLines={2}>
+      <Column gap="none">
+        <Row align="flex-start">
+          <AppText variant="bodyStrong" numberOfLines={2} isFlexible>
             {title}
           </AppText>
-          {Boolean(subtitle) && <AppText numberOfLines={2}>{subtitle}</AppText>}
-        </Column>
-        <StatusPill {...describeLeaseStatus(lease)} />
-      </Row>
+          <StatusPill {...describeLeaseStatus(lease)} />
+        </Row>
+        {Boolean(subtitle) && <AppText numberOfLines={2}>{subtitle}</AppText>}
+      </Column>
       <Column gap="xs">
         <IconLabel icon="cash" label={formatRent(lease)} />
         <IconLabel icon="calendar-range-outline" label={formatTerm(lease)} />

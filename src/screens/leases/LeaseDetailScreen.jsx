@@ -19,7 +19,7 @@ import { formatDate } from '../../utils/dates';
 import { InviteTenantRow } from './InviteTenantRow';
 import { LeaseActions } from './LeaseActions';
 import { describeLeaseStatus, formatRent, formatUnitAddress, getTenantName } from './leaseCopy';
-import { LeaseNotices } from './LeaseNotices';
+import { LeaseTermNotices, TenantInvitationNotice } from './LeaseNotices';
 import { RecordRentSheet } from './RecordRentSheet';
 import { RentBalanceCard } from './RentBalanceCard';
 import { RentPaymentSection } from './RentPaymentSection';
@@ -74,8 +74,9 @@ function LeaseDetail({ detail }) {
       ) : (
         <TenantRows lease={lease} />
       )}
-      <LeaseNotices lease={lease} />
+      <LeaseTermNotices lease={lease} />
       {!lease.is_cancelled && <RentBalanceCard lease={lease} isTenant={isTenant} />}
+      <TenantInvitationNotice lease={lease} />
       {payments.length > 0 && (
         <RentPaymentSection
           payments={payments}

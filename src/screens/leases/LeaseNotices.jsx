@@ -4,9 +4,9 @@ import { Notice } from '../../components';
 import { formatDate } from '../../utils/dates';
 import { SentInvitationNotice } from '../team/SentInvitationNotice';
 
-export function LeaseNotices({ lease }) {
+export function LeaseTermNotices({ lease }) {
   const navigation = useNavigation();
-  const isAllowed = action => lease.allowed_actions.includes(action);
+  const canRenew = lease.allowed_actions.includes('renew');
   const renewAction = {
     label: 'Renew',
     onPress: () => navigation.navigate('RenewLease', { leaseId: lease.id }),
@@ -21,31 +21,37 @@ export function LeaseNotices({ lease }) {
           message="No rent is owed on it."
         />
       )}
-      {isAllowed('resend_invitation') && (
-        <SentInvitationNotice
-          invitation={{
-            id: lease.invitation_id,
-            email: lease.invite_email,
-            status: lease.invitation_status,
-          }}
-          message="Rent is tracked whether or not they accept."
-          canRevoke={isAllowed('revoke_invitation')}
-          revokeMessage="This cancels the lease and frees the unit. No rent will be owed on it."
-        />
-      )}
       {lease.is_expiring && (
         <Notice
           tone="warning"
           icon="calendar-alert-outline"
           title={`Ends on ${formatDate(lease.end_date)}`}
           message={
-            isAllowed('renew')
+            canRenew
               ? 'Renew it, or line up the next tenant.'
               : 'To stay on, ask your landlord to renew it.'
           }
-          actions={isAllowed('renew') ? [renewAction] : []}
+          actions={canRenew ? [renewAction] : []}
         />
       )}
     </>
+  );
+}
+
+export function TenantInvitationNotice({ lease }) {
+  if (!lease.allowed_actions.includes('resend_invitation')) {
+    return null;
+  }
+  return (
+    <SentInvitationNotice
+      invitation={{
+        id: lease.invitation_id,
+        email: lease.invite_email,
+        status: lease.invitation_status,
+      }}
+      message="Rent is tracked whether or not they accept."
+      canRevoke={lease.allowed_actions.includes('revoke_invitation')}
+      revokeMessage="This cancels the lease and frees the unit. No rent will be owed on it."
+    />
   );
 }

@@ -5,6 +5,7 @@ import { useActiveRole } from '../../auth/SessionContext';
 import {
   Button,
   Card,
+  Column,
   IconLabel,
   PagedList,
   QueryGate,
@@ -88,7 +89,7 @@ export function PropertyDetailScreen({ route }) {
 function PropertyOverview({ property, section, onChangeSection }) {
   const restore = useRestoreProperty(property.id);
   return (
-    <>
+    <Column gap="lg">
       {property.is_archived && (
         <ArchivedNotice
           noun="property"
@@ -107,7 +108,7 @@ function PropertyOverview({ property, section, onChangeSection }) {
         value={section}
         onChange={onChangeSection}
       />
-    </>
+    </Column>
   );
 }
 

@@ -19,8 +19,7 @@ const NO_ARCHIVED_PROPERTIES = {
 
 const EMPTY_PORTFOLIO_MESSAGES = {
   landlord: 'Add one to track its tenants, rent and repairs, or import your spreadsheet.',
-  manager:
-    'They appear here when a landlord or your team gives you some. You can also add your own.',
+  manager: 'Add one that you manage, or ask a landlord or your team to assign you theirs.',
 };
 
 export function PortfolioScreen() {

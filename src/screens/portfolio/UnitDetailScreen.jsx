@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 
 import { useArchiveUnit, useRestoreUnit, useUnit } from '../../api/properties';
@@ -66,8 +67,17 @@ function UnitDetail({ unit, property, leases }) {
 }
 
 function CurrentLease({ lease }) {
+  const navigation = useNavigation();
   if (lease) {
-    return <LeaseCard lease={lease} title={getTenantName(lease)} />;
+    return (
+      <Section
+        title="Tenant"
+        actionLabel="Lease and rent"
+        onAction={() => navigation.navigate('LeaseDetail', { leaseId: lease.id })}
+      >
+        <LeaseCard lease={lease} title={getTenantName(lease)} />
+      </Section>
+    );
   }
   return (
     <RowGroup>

@@ -61,7 +61,7 @@ function Earnings({ report, range }) {
         color="success"
       />
       <Section title="By month">
-        <Breakdown rows={[...months].reverse()} color="success" />
+        <Breakdown rows={months.filter(month => month.amountKobo > 0).reverse()} color="success" />
       </Section>
       {categories.length > 1 && (
         <Section title="By category">

@@ -115,7 +115,8 @@ function SpendTotals({ report, range }) {
 
 function SpendBreakdown({ dimension, spendRows }) {
   const navigation = useNavigation();
-  const rows = spendRows.map(row => ({
+  const activeRows = spendRows.filter(row => row.spend.job_count > 0 || row.spend.held_kobo > 0);
+  const rows = activeRows.map(row => ({
     ...toBreakdownRow(row),
     onPress:
       dimension === 'properties'

@@ -1,7 +1,8 @@
 import { lazy, Suspense, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
 import { Amount, AppText, Card, Column } from '../../components';
+import { colors } from '../../theme';
 import { formatNaira } from '../../utils/money';
 import { formatMonth } from './months';
 
@@ -32,7 +33,7 @@ export function TotalCard({ label, amountKobo, caption, months, color }) {
           style={styles.chart}
         >
           {chartWidth > 0 && (
-            <Suspense>
+            <Suspense fallback={<ActivityIndicator aria-hidden color={colors[color]} />}>
               <MonthlyBars months={months} color={color} width={chartWidth} height={CHART_HEIGHT} />
             </Suspense>
           )}
@@ -44,5 +45,5 @@ export function TotalCard({ label, amountKobo, caption, months, color }) {
 
 const styles = StyleSheet.create({
   // Victory's container would otherwise capture the touches that scroll the screen.
-  chart: { height: CHART_HEIGHT, pointerEvents: 'box-only' },
+  chart: { height: CHART_HEIGHT, justifyContent: 'center', pointerEvents: 'box-only' },
 });

@@ -58,7 +58,7 @@ function MemberRows({ org, members, onRename }) {
       {members.map(({ user, role, property_ids: propertyIds }) => (
         <ListRow
           key={user.id}
-          leading={<Avatar name={user.name} />}
+          leading={<Avatar name={user.name} size={40} />}
           title={user.name}
           subtitle={joinParts(ORG_ROLES[role].label, formatPropertyCount(propertyIds.length))}
           onPress={() => navigation.navigate('EditMember', { userId: user.id })}

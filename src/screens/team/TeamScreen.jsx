@@ -86,7 +86,7 @@ function ManagerSection({ managers }) {
         {managers.map(({ org, property_ids: propertyIds }) => (
           <ListRow
             key={org.id}
-            leading={<Avatar name={org.name} />}
+            leading={<Avatar name={org.name} size={40} />}
             title={org.name}
             subtitle={formatPropertyCount(propertyIds.length)}
             onPress={() => navigation.navigate('EditManager', { orgId: org.id })}
