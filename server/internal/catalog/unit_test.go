@@ -11,13 +11,19 @@ import (
 func TestNormalizeUnitGivesCommonUnitsOneSpelling(t *testing.T) {
 	t.Parallel()
 	expectedUnits := map[string]string{
-		" Pcs. ": "piece", "Nos": "piece", "BAGS": "bag", "boxes": "box", "tons": "tonne",
+		"Pcs.": "piece", "Nos": "piece", "BAGS": "bag", "boxes": "box", "tons": "tonne",
 		"Kgs": "kg", "ltrs": "litre", "meters": "metre", "sq.m": "square metre", "feet": "foot",
 	}
 
 	for text, expected := range expectedUnits {
 		require.Equal(t, expected, catalog.NormalizeUnit(text), text)
 	}
+}
+
+func TestNormalizeUnitIgnoresSurroundingWhitespace(t *testing.T) {
+	t.Parallel()
+
+	require.Equal(t, "piece", catalog.NormalizeUnit(" Pcs. "))
 }
 
 func TestNormalizeUnitKeepsUnknownOrAmbiguousUnit(t *testing.T) {

@@ -3,7 +3,6 @@
 package httpapi
 
 import (
-	"ulofix/server/api/route"
 	"ulofix/server/internal/admin"
 	"ulofix/server/internal/auth"
 	"ulofix/server/internal/backoffice"
@@ -34,8 +33,6 @@ import (
 
 // Handler implements the generated server interface.
 type Handler struct {
-	route.StrictServerInterface
-
 	DB            *database.DB
 	Admins        *admin.Service
 	Auth          *auth.Service

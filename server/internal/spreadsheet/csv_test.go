@@ -31,11 +31,11 @@ var (
 	}
 )
 
-func requireUserError(t *testing.T, err error) *apperror.Error {
+func requireUserError(t *testing.T, err error) (message string) {
 	t.Helper()
 	var appError *apperror.Error
 	require.ErrorAs(t, err, &appError)
-	return appError
+	return appError.Message
 }
 
 func readTestTable(t *testing.T, content []byte) *Table {
@@ -72,7 +72,7 @@ func TestReadTableSaysWhyItRefusesAFile(t *testing.T) {
 	} {
 		_, err := ReadTable([]byte(content), testColumns)
 
-		require.Contains(t, requireUserError(t, err).Message, expectedMessage)
+		require.Contains(t, requireUserError(t, err), expectedMessage)
 	}
 }
 

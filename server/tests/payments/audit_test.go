@@ -57,7 +57,7 @@ func createLedgerHistory(t *testing.T) *testserver.Server {
 	t.Helper()
 	server := testserver.New(t)
 	job := server.CreateFundedJob(t, testserver.JobOptions{})
-	payAdvance(t, server, job, 3_000*money.Naira)
+	payMaximumAdvance(t, server, job)
 	job.Artisan.SaveBankAccount(t, accountNumber).RequireSuccess(t)
 	job.Artisan.RequestWithdrawal(t, 1_000*money.Naira).RequireSuccess(t)
 	return server

@@ -110,7 +110,7 @@ func TestAwardAboveUnreleasedBalanceIsRefused(t *testing.T) {
 	t.Parallel()
 	server := testserver.New(t)
 	job := server.CreateFundedJob(t, testserver.JobOptions{})
-	payAdvance(t, server, job, 3_000*money.Naira)
+	payMaximumAdvance(t, server, job)
 	dispute := raiseDispute(t, job.Client, job.Escrow.ID)
 
 	response := resolveDispute(t, server, dispute.ID, 10_000*money.Naira+1)
@@ -133,7 +133,7 @@ func TestResolutionSplitsBalanceLeftAfterAdvance(t *testing.T) {
 	for name, testCase := range cases {
 		t.Run(name, func(t *testing.T) {
 			job := server.CreateFundedJob(t, testserver.JobOptions{})
-			payAdvance(t, server, job, 3_000*money.Naira)
+			payMaximumAdvance(t, server, job)
 			dispute := raiseDispute(t, job.Client, job.Escrow.ID)
 
 			resolved := testserver.DecodeBody[api.Dispute](t, resolveDispute(t, server, dispute.ID, testCase.awardKobo))

@@ -67,9 +67,10 @@ func createPaidArtisan(t *testing.T, server *testserver.Server, balanceKobo mone
 	return artisan
 }
 
-func payAdvance(t *testing.T, server *testserver.Server, job *testserver.Job, amountKobo money.Kobo) {
+// payMaximumAdvance pays ₦3,000, which is 30% of the default quote's labour.
+func payMaximumAdvance(t *testing.T, server *testserver.Server, job *testserver.Job) {
 	t.Helper()
-	advance := testserver.DecodeBody[api.Advance](t, job.Artisan.RequestAdvance(t, job.ID, amountKobo))
+	advance := testserver.DecodeBody[api.Advance](t, job.Artisan.RequestAdvance(t, job.ID, 3_000*money.Naira))
 	server.SignInAdmin(t).Post(t, fmt.Sprintf("/admin/advances/%s/approve", advance.ID), nil).RequireSuccess(t)
 }
 

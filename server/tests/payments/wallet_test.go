@@ -22,7 +22,7 @@ func TestWalletSeparatesAdvanceFromMoneyInEscrow(t *testing.T) {
 	server := testserver.New(t)
 	job := server.CreateFundedJob(t, testserver.JobOptions{})
 
-	payAdvance(t, server, job, 3_000*money.Naira)
+	payMaximumAdvance(t, server, job)
 
 	expected := api.Wallet{
 		BalanceKobo:           3_000 * money.Naira,

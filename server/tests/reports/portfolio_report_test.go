@@ -48,6 +48,15 @@ func TestReportEqualsTheReceiptInEveryBreakdown(t *testing.T) {
 	}
 }
 
+func TestReportExcludesAJobReleasedBeforeItsRange(t *testing.T) {
+	t.Parallel()
+	job := createJobReleasedAtMonthEnd(t, startServerInJanuary(t))
+
+	report := getPortfolioReport(t, job.Payer, time.March, time.April)
+
+	require.Zero(t, report.Total)
+}
+
 func TestReportCountsAReleaseInItsLagosMonth(t *testing.T) {
 	t.Parallel()
 	job := createJobReleasedAtMonthEnd(t, startServerInJanuary(t))
