@@ -1,1 +1,2 @@
 DROP TABLE advances, job_events, quotes, job_invitations, jobs;
+DROP FUNCTION get_latitude_band;

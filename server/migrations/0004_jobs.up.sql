@@ -27,8 +27,14 @@ CREATE TABLE jobs (
     escrow_id uuid,
     created_at timestamptz NOT NULL
 );
-CREATE INDEX jobs_open_index ON jobs (category, created_at DESC, id DESC, lat, lng) INCLUDE (occupant_id, property_id)
-    WHERE status IN ('open', 'quoted');
+
+-- A band is 11 km wide. The nearby feed reads the newest jobs of each band and trade that it covers,
+-- so a small or rural service area does not read past the jobs of the whole country.
+CREATE FUNCTION get_latitude_band(lat float8) RETURNS integer
+LANGUAGE sql IMMUTABLE PARALLEL SAFE
+RETURN floor(lat * 10);
+CREATE INDEX jobs_open_index ON jobs (get_latitude_band(lat), category, created_at DESC, id DESC, lat, lng)
+    INCLUDE (occupant_id, property_id) WHERE status IN ('open', 'quoted');
 CREATE INDEX ON jobs (occupant_id, created_at, id) WHERE occupant_id IS NOT NULL;
 CREATE INDEX ON jobs (property_id, created_at, id) WHERE property_id IS NOT NULL;
 CREATE INDEX jobs_active_property_index ON jobs (property_id, created_at, id) WHERE property_id IS NOT NULL

@@ -29,7 +29,7 @@ func (s *Service) ListNearbyJobs(ctx context.Context, userID uuid.UUID, params a
 	// As one OR, the invitations would keep jobs_open_index from filtering by lat and lng.
 	page := database.NewPageRequest(params.Cursor, params.Limit)
 	query := joinSummaries(session, userID,
-		selectInEachTrade(session, filterByServiceArea(selectQuotablePositions(session, userID, page), profile), trades, page),
+		selectServiceAreaPositions(session, profile, trades, page),
 		selectQuotablePositions(session, userID, page).
 			Where("jobs.id = ANY(ARRAY(SELECT job_id FROM job_invitations WHERE artisan_id = ?)) AND jobs.category = ANY(?)", userID, trades),
 	).Select(publicSummaryColumns + ", jobs.lat, jobs.lng, own_quote.total_kobo AS amount_kobo")
@@ -42,12 +42,6 @@ func (s *Service) ListNearbyJobs(ctx context.Context, userID uuid.UUID, params a
 	return api.JobSummaryPage{Items: items, NextCursor: nextCursor}, err
 }
 
-// selectInEachTrade merges one page of positions from each trade's own range of jobs_open_index.
-func selectInEachTrade(session *database.Session, positions *gorm.DB, trades database.TextArray[api.Trade], page database.PageRequest) *gorm.DB {
-	query := session.Table("unnest(CAST(? AS text[])) AS trade", trades)
-	return mergeLatestPositions(query, positions.Where("jobs.category = trade"), page)
-}
-
 // selectQuotablePositions leaves out the jobs in which artisanID is on the client's side.
 func selectQuotablePositions(session *database.Session, artisanID uuid.UUID, page database.PageRequest) *gorm.DB {
 	return selectJobPositions(session, api.SideProfessional, page).
@@ -55,10 +49,15 @@ func selectQuotablePositions(session *database.Session, artisanID uuid.UUID, pag
 		Where("(jobs.property_id IN (SELECT property_id FROM property_access WHERE user_id = ?)) IS NOT TRUE", artisanID)
 }
 
-func filterByServiceArea(query *gorm.DB, profile *professional.Profile) *gorm.DB {
+// selectServiceAreaPositions merges one page from each band and trade, which is one range of jobs_open_index.
+func selectServiceAreaPositions(session *database.Session, profile *professional.Profile, trades database.TextArray[api.Trade], page database.PageRequest) *gorm.DB {
 	box := profile.GetBoundingBox()
-	return query.
+	positions := selectQuotablePositions(session, profile.UserID, page).
+		Where("get_latitude_band(jobs.lat) = band AND jobs.category = trade").
 		Where("jobs.lat BETWEEN ? AND ? AND jobs.lng BETWEEN ? AND ?", box.MinLat, box.MaxLat, box.MinLng, box.MaxLng).
 		Where("matching_distance_km(?, ?, jobs.lat, jobs.lng, jobs.created_at < ?) <= ?",
 			profile.Lat, profile.Lng, profile.AreaChangedAt, float64(profile.RadiusKm))
+	ranges := session.Table("generate_series(get_latitude_band(?), get_latitude_band(?)) AS band", box.MinLat, box.MaxLat).
+		Joins("CROSS JOIN unnest(CAST(? AS text[])) AS trade", trades)
+	return mergeLatestPositions(ranges, positions, page)
 }

@@ -61,6 +61,21 @@ func TestArtisanSeesJobsUpToTheirRadius(t *testing.T) {
 	requireJobVisibility(t, artisan, createJob(t, client, buildDistantRequest(t, client, 10.01)), false)
 }
 
+func TestFeedPagesNewestFirstAcrossLatitudeBands(t *testing.T) {
+	t.Parallel()
+	server := testserver.New(t)
+	client, artisan := server.CreateUser(t, api.RoleClient), server.CreateArtisan(t)
+	var expected []uuid.UUID
+	for _, distanceKm := range []float64{9, -9, -9, 9, -9} {
+		expected = slices.Insert(expected, 0, createJob(t, client, buildDistantRequest(t, client, distanceKm)))
+	}
+
+	firstPage := testserver.DecodeBody[api.JobSummaryPage](t, artisan.Get(t, "/jobs/nearby?limit=1"))
+	actual := append([]uuid.UUID{firstPage.Items[0].ID}, listJobIDs(t, artisan, "/jobs/nearby?cursor="+*firstPage.NextCursor)...)
+
+	require.Equal(t, expected, actual)
+}
+
 func TestArtisanDoesNotSeeAJobInTheCornerOfTheBoundingBox(t *testing.T) {
 	t.Parallel()
 	server := testserver.New(t)
