@@ -62,6 +62,22 @@ func TestAdminReadsThreadOfDisputedEscrow(t *testing.T) {
 	require.Equal(t, "It still leaks.", messages[0].Body)
 }
 
+func TestCaseMessageStatementCountIsIndependentOfPageSize(t *testing.T) {
+	t.Parallel()
+	server := testserver.New(t)
+	job, _ := createDisputedJob(t, server, "")
+	for range 3 {
+		message := api.CreateMessageRequest{ID: uuid.New(), Body: new("It still leaks.")}
+		job.Client.Post(t, fmt.Sprintf("/threads/%s/messages", job.Escrow.ID), message).RequireSuccess(t)
+	}
+	operator, path := server.SignInAdmin(t), fmt.Sprintf("/admin/escrows/%s/messages", job.Escrow.ID)
+
+	expected := server.CountStatements(func() { operator.Get(t, path+"?limit=1").RequireSuccess(t) })
+	actual := server.CountStatements(func() { operator.Get(t, path+"?limit=3").RequireSuccess(t) })
+
+	require.Equal(t, expected, actual)
+}
+
 func TestAdminReadsNeitherCaseNorThreadOfOrdinaryEscrow(t *testing.T) {
 	t.Parallel()
 	server := testserver.New(t)

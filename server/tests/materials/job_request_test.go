@@ -95,6 +95,17 @@ func TestAttachableQuotesAreOnlyThoseOfTheArtisansOwnRequests(t *testing.T) {
 	require.Equal(t, []uuid.UUID{own.Quote.ID}, listIDs(t, own.Buyer, fmt.Sprintf("/jobs/%s/supplier-quotes", job.ID)))
 }
 
+func TestAttachableQuoteStatementCountIsIndependentOfPageSize(t *testing.T) {
+	t.Parallel()
+	server := testserver.New(t)
+	job := server.CreateOpenJob(t, testserver.JobOptions{})
+	own := createJobPurchase(t, server, job.ID)
+	addCompetingQuote(t, server, own, 1)
+	addCompetingQuote(t, server, own, 1)
+
+	requireConstantStatementCount(t, server, own.Buyer, fmt.Sprintf("/jobs/%s/supplier-quotes?", job.ID))
+}
+
 func TestAwardingJobClosesOnlyTheOtherArtisansRequests(t *testing.T) {
 	t.Parallel()
 	server := testserver.New(t)

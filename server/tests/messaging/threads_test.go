@@ -20,6 +20,19 @@ func TestThreadWithTheLatestMessageIsListedFirst(t *testing.T) {
 	require.Equal(t, &expected, listThreads(t, fixture.Client)[0].LastMessage)
 }
 
+func TestSecondPageOfThreadsContinuesAfterTheFirst(t *testing.T) {
+	t.Parallel()
+	server := testserver.New(t)
+	older := server.CreateFundedJob(t, testserver.JobOptions{})
+	server.CreateFundedJob(t, testserver.JobOptions{Client: older.Client})
+
+	firstPage := testserver.DecodeBody[api.ThreadPage](t, older.Client.Get(t, "/threads?limit=1"))
+	secondPage := testserver.DecodeBody[api.ThreadPage](t, older.Client.Get(t, "/threads?cursor="+*firstPage.NextCursor))
+
+	require.Len(t, secondPage.Items, 1)
+	require.Equal(t, older.Escrow.ID, secondPage.Items[0].ID)
+}
+
 func TestUnreadCountExcludesOwnAndReadMessages(t *testing.T) {
 	t.Parallel()
 	fixture := createChat(t)

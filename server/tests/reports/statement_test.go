@@ -120,6 +120,18 @@ func TestStatementOfALargePortfolioTotalsTheRowsThatItOmits(t *testing.T) {
 	require.Contains(t, text, "Total ₦602,400,000.00")
 }
 
+func TestOwnerListStatementCountIsIndependentOfPageSize(t *testing.T) {
+	t.Parallel()
+	server := testserver.New(t)
+	manager := server.CreateUser(t, api.RoleManager)
+	commitPortfolio(t, manager, "Address;Owner\n1 Yaba;Mrs Bello\n2 Yaba;Chief Okafor\n3 Yaba;Dr Eze").RequireSuccess(t)
+
+	expected := server.CountStatements(func() { manager.Get(t, "/reports/owners?limit=1").RequireSuccess(t) })
+	actual := server.CountStatements(func() { manager.Get(t, "/reports/owners?limit=3").RequireSuccess(t) })
+
+	require.Equal(t, expected, actual)
+}
+
 func TestOwnersAreGroupedByNameAndPaged(t *testing.T) {
 	t.Parallel()
 	manager := testserver.New(t).CreateUser(t, api.RoleManager)
