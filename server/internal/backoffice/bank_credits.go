@@ -25,12 +25,19 @@ type creditRow struct {
 	Decider      api.Admin `gorm:"embedded;embeddedPrefix:decider_"`
 }
 
+// The statuses are literals because nearly every credit is matched, so each needs a plan of its own.
+var creditStatusConditions = map[api.BankCreditStatus]string{
+	api.BankCreditStatusMatched:   "status = 'matched'",
+	api.BankCreditStatusUnmatched: "status = 'unmatched'",
+	api.BankCreditStatusVoided:    "status = 'voided'",
+}
+
 // ListBankCredits returns unmatched credits oldest first, and any other selection newest first.
 func (s *Service) ListBankCredits(ctx context.Context, params api.ListBankCreditsParams) (api.BankCreditPage, error) {
 	query := filterBySearch(selectCreditRows(s.DB.NewSession(ctx)), params.Search, "bank_transaction_id",
 		"bank_transaction_id, reference, narration, bank_credits.id")
 	if params.Status != nil {
-		query = query.Where("status = ?", *params.Status)
+		query = query.Where(creditStatusConditions[*params.Status])
 	}
 	rows, nextCursor, err := database.FindPage(query, database.NewPageRequest(params.Cursor, params.Limit), database.Keyset[creditRow, time.Time]{
 		KeyColumn:   "bank_credits.created_at",

@@ -45,7 +45,7 @@ const lookUpEscrowsSQL = `
 		UNION ALL SELECT id FROM escrows WHERE ref_id = @id AND funded_at IS NOT NULL
 		UNION ALL SELECT id FROM escrows WHERE receipt_number = @receipt_number
 		UNION ALL SELECT escrow_id FROM charges WHERE reference = @reference
-		UNION ALL (SELECT id FROM escrows WHERE ref_type = 'order' AND title ILIKE @pattern LIMIT @limit)
+		UNION ALL (SELECT id FROM escrows WHERE ref_type = 'order' AND title ILIKE @pattern ORDER BY created_at DESC LIMIT @limit)
 		UNION ALL SELECT id FROM escrows WHERE job_id = ANY(CAST(@job_ids AS uuid[]))
 		UNION ALL SELECT id FROM escrows WHERE payer_id = @user_id OR payee_id = @user_id))
 	ORDER BY escrows.created_at DESC LIMIT @limit`
