@@ -87,7 +87,7 @@ func (s *Service) publishMessage(tx *database.Session, sent *message) error {
 		SenderName string
 		MemberIDs  database.UUIDArray
 	}
-	if err := tx.Raw(advanceThreadSQL, sent).Scan(&audience).Error; err != nil {
+	if err := tx.Raw(advanceThreadSQL, sent).Find(&audience).Error; err != nil {
 		return fmt.Errorf("advance thread %s to sequence_number %d: %w", sent.ThreadID, sent.SequenceNumber, err)
 	}
 	sent.SenderName = audience.SenderName

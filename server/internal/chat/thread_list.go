@@ -38,7 +38,7 @@ const threadColumns = `
 	coalesce(suppliers.business_name, counterparts.name) AS counterpart_name,
 	messages.id AS last_message_id, messages.body AS last_body, messages.image_id AS last_image_id,
 	senders.id AS last_sender_id, senders.name AS last_sender_name,
-	(SELECT count(*) FROM (` + unreadMessagesSQL + `) AS unread_messages) AS unread_count`
+	(SELECT count(*) FROM (` + unreadMessagesSQL + `) AS unread_messages WHERE ` + hasNewMessagesSQL + `) AS unread_count`
 
 const threadJoins = `
 	JOIN users AS viewer ON viewer.id = ?

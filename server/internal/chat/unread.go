@@ -19,6 +19,8 @@ const maxUnreadCount = 100
 const readPositionJoin = `
 	LEFT JOIN thread_reads ON thread_reads.user_id = viewer.id AND thread_reads.thread_id = threads.id`
 
+const hasNewMessagesSQL = "threads.last_sequence_number > coalesce(thread_reads.sequence_number, 0)"
+
 // unreadMessagesSQL is a subquery for a statement that has threads, viewer and readPositionJoin.
 const unreadMessagesSQL = `
 	SELECT FROM messages AS unread
@@ -34,7 +36,7 @@ var countUnreadSQL = `
 		SELECT FROM (` + memberThreadsSQL + `) AS threads
 		JOIN users AS viewer ON viewer.id = @user_id` + readPositionJoin + `
 		CROSS JOIN LATERAL (` + unreadMessagesSQL + `) AS unread_messages
-		WHERE threads.last_sequence_number > coalesce(thread_reads.sequence_number, 0)
+		WHERE ` + hasNewMessagesSQL + `
 		LIMIT ` + strconv.Itoa(maxUnreadCount) + `
 	) AS counted`
 
@@ -50,7 +52,7 @@ func (s *Service) GetUnreadCounts(ctx context.Context, userID uuid.UUID) (api.Un
 	err := session.Raw(countUnreadSQL, map[string]any{
 		"notifications": notification.SelectUnread(session, userID).Limit(maxUnreadCount),
 		"user_id":       userID,
-	}).Scan(&counts).Error
+	}).Find(&counts).Error
 	if err != nil {
 		return counts, fmt.Errorf("count unread items of user %s: %w", userID, err)
 	}

@@ -12,7 +12,8 @@ import (
 const maxTransactionAttempts = 3
 
 // Session runs statements for one command or one read. A parameter named tx must be a
-// transaction; one named session may be either.
+// transaction; one named session may be either. A frequent statement reads its rows with Find:
+// Scan also formats the whole statement for the logger, even one that discards it.
 type Session struct {
 	*gorm.DB
 	// Now is business time, fixed when the session starts.

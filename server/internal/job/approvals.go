@@ -2,10 +2,12 @@ package job
 
 import (
 	"context"
+	"database/sql"
 	"time"
 
 	"github.com/google/uuid"
 	"github.com/samber/lo"
+	"gorm.io/gorm/clause"
 
 	"ulofix/server/api"
 	"ulofix/server/internal/database"
@@ -80,7 +82,7 @@ func ListOldestApprovals(session *database.Session, userID uuid.UUID, limit int)
 }
 
 func findApprovals(session *database.Session, userID uuid.UUID, page database.PageRequest) (api.ApprovalPage, error) {
-	query := session.Table("(?) AS approvals", session.Raw(selectApprovalsSQL, map[string]any{"user_id": userID}))
+	query := session.Table("(?) AS approvals", clause.NamedExpr{SQL: selectApprovalsSQL, Vars: []any{sql.Named("user_id", userID)}})
 	rows, nextCursor, err := database.FindPage(query, page, approvalKeyset)
 	items := lo.Map(rows, func(row approvalRow, _ int) api.Approval {
 		row.FromName = user.NewPerson(row.FromID, row.FromName).Name

@@ -92,7 +92,7 @@ func ListHomeTasks(session *database.Session, userID uuid.UUID, side api.Side) (
 	tasksSQL := lo.Ternary(side == api.SideProfessional, artisanTasksSQL, clientTasksSQL)
 	arguments := map[string]any{"user_id": userID, "side": side, "now": session.Now, "rate_after": session.Now.AddDate(0, 0, -ratingPromptDays)}
 	var rows []homeTaskRow
-	err := session.Table("(?) AS tasks", session.Raw(tasksSQL, arguments)).Order("priority, title").Limit(maxHomeTasks).Find(&rows).Error
+	err := session.Raw(fmt.Sprintf("%s ORDER BY priority, title LIMIT %d", tasksSQL, maxHomeTasks), arguments).Find(&rows).Error
 	if err != nil {
 		return nil, fmt.Errorf("list job tasks of user %s on side %s: %w", userID, side, err)
 	}

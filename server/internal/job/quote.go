@@ -130,7 +130,7 @@ func selectLapsedQuotes(session *database.Session) *gorm.DB {
 func (j *Job) declineSentQuotes(tx *database.Session) ([]uuid.UUID, error) {
 	var artisanIDs []uuid.UUID
 	err := tx.Raw("UPDATE quotes SET status = 'declined' WHERE job_id = ? AND status = 'sent' RETURNING artisan_id", j.ID).
-		Scan(&artisanIDs).Error
+		Find(&artisanIDs).Error
 	if err != nil {
 		return nil, fmt.Errorf("decline quotes of job %s: %w", j.ID, err)
 	}

@@ -20,7 +20,7 @@ func AttachMedia(tx *database.Session, ownerID uuid.UUID, purpose api.MediaPurpo
 	}
 	var attachedIDs []uuid.UUID
 	err := tx.Raw("UPDATE media SET is_attached = true WHERE id = ANY(?) AND owner_id = ? AND purpose = ? RETURNING id",
-		database.UUIDArray(mediaIDs), ownerID, purpose).Scan(&attachedIDs).Error
+		database.UUIDArray(mediaIDs), ownerID, purpose).Find(&attachedIDs).Error
 	if err != nil {
 		return fmt.Errorf("attach media %v: %w", mediaIDs, err)
 	}

@@ -64,7 +64,9 @@ func (e *engagement) GetPermissions(session *database.Session, userID uuid.UUID)
 	if err != nil {
 		return escrow.Permissions{}, err
 	}
-	actions, err := e.order.listAllowedActions(session, access)
+	var ratedSides []api.Side
+	err = session.Table("reviews").Where("escrow_id = ?", e.escrow.ID).Pluck("reviewer_side", &ratedSides).Error
+	actions := e.order.listAllowedActions(access, ratedSides)
 	return escrow.Permissions{
 		Side:            access.getSide(),
 		CanRaiseDispute: slices.Contains(actions, api.OrderActionRaiseDispute),

@@ -81,7 +81,7 @@ func ListHomeTasks(session *database.Session, userID uuid.UUID, side api.Side) (
 		"now":        session.Now,
 		"rate_after": session.Now.AddDate(0, 0, -ratingPromptDays),
 		"limit":      maxHomeTasks,
-	}).Scan(&rows).Error
+	}).Find(&rows).Error
 	if err != nil {
 		return nil, fmt.Errorf("list order tasks of user %s on side %s: %w", userID, side, err)
 	}

@@ -35,7 +35,7 @@ func getJobAccess(session *database.Session, jobID *uuid.UUID, userID uuid.UUID)
 	if jobID == nil {
 		return access, nil
 	}
-	if err := session.Raw(jobAccessSQL, map[string]any{"job_id": *jobID, "user_id": userID}).Scan(&access).Error; err != nil {
+	if err := session.Raw(jobAccessSQL, map[string]any{"job_id": *jobID, "user_id": userID}).Find(&access).Error; err != nil {
 		return access, fmt.Errorf("get access of user %s to job %s: %w", userID, *jobID, err)
 	}
 	return access, nil

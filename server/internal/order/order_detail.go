@@ -17,7 +17,8 @@ import (
 
 const orderDetailColumns = orderSummaryColumns + `, material_requests.address, material_requests.lat, material_requests.lng,
 	supplier_quotes.items, supplier_quotes.delivery_kobo, supplier_quotes.delivery_days,
-	buyers.phone AS buyer_phone, suppliers.phone AS supplier_phone, escrows.is_paid_by_approver`
+	buyers.phone AS buyer_phone, suppliers.phone AS supplier_phone, escrows.is_paid_by_approver,
+	ARRAY(SELECT reviewer_side FROM reviews WHERE escrow_id = escrows.id) AS rated_sides`
 
 type orderDetailRow struct {
 	Summary orderSummaryRow `gorm:"embedded"`
@@ -29,6 +30,7 @@ type orderDetailRow struct {
 	BuyerPhone       string
 	SupplierPhone    string
 	IsPaidByApprover bool
+	RatedSides       database.TextArray[api.Side]
 }
 
 // DescribeOrder returns orderID as userID sees it, with no reviews. The supplier sees it only once it is funded.
@@ -48,9 +50,7 @@ func DescribeOrder(session *database.Session, signer *media.Signer, userID, orde
 	}
 
 	detail := row.toAPI(access, signer)
-	if detail.AllowedActions, err = order.listAllowedActions(session, access); err != nil {
-		return api.OrderDetail{}, err
-	}
+	detail.AllowedActions = order.listAllowedActions(access, row.RatedSides)
 	if slices.Contains(detail.AllowedActions, api.OrderActionChat) {
 		detail.ThreadID = &order.EscrowID
 	}

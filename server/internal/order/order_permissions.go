@@ -103,16 +103,11 @@ func (o *Order) authorizeAction(access orderAccess, action api.OrderAction) erro
 	return errOrderStatus
 }
 
-// listAllowedActions returns the actions that authorizeAction permits, without a second rating.
-func (o *Order) listAllowedActions(session *database.Session, access orderAccess) ([]api.OrderAction, error) {
+// listAllowedActions returns the actions that authorizeAction permits, without a second rating by one of ratedSides.
+func (o *Order) listAllowedActions(access orderAccess, ratedSides []api.Side) []api.OrderAction {
 	actions := lo.Filter(orderActions, func(action api.OrderAction, _ int) bool { return o.authorizeAction(access, action) == nil })
-	if !slices.Contains(actions, api.OrderActionRate) {
-		return actions, nil
+	if slices.Contains(ratedSides, access.getSide()) {
+		return lo.Without(actions, api.OrderActionRate)
 	}
-	var reviewCount int64
-	err := session.Table("reviews").Where("escrow_id = ? AND reviewer_side = ?", o.EscrowID, access.getSide()).Count(&reviewCount).Error
-	if reviewCount > 0 {
-		actions = lo.Without(actions, api.OrderActionRate)
-	}
-	return actions, err
+	return actions
 }

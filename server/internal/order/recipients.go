@@ -25,7 +25,7 @@ func (e *engagement) ListClientIDs(session *database.Session) ([]uuid.UUID, erro
 		return []uuid.UUID{e.order.BuyerID}, nil
 	}
 	var userIDs []uuid.UUID
-	err := session.Raw(jobClientIDsSQL, map[string]any{"job_id": *e.order.JobID, "payer_id": e.order.BuyerID}).Scan(&userIDs).Error
+	err := session.Raw(jobClientIDsSQL, map[string]any{"job_id": *e.order.JobID, "payer_id": e.order.BuyerID}).Find(&userIDs).Error
 	if err != nil {
 		return nil, fmt.Errorf("list clients of order %s: %w", e.order.ID, err)
 	}

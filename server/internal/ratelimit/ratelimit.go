@@ -40,7 +40,7 @@ func (l Limit) RecordAttempt(session *database.Session, subject string) error {
 		"now":          session.Now,
 		"expires_at":   session.Now.Add(l.Window),
 		"max_attempts": l.MaxAttempts,
-	}).Scan(&attemptCount).Error
+	}).Find(&attemptCount).Error
 	if err != nil {
 		return fmt.Errorf("record %s attempt: %w", l.Name, err)
 	}
