@@ -38,10 +38,8 @@ async function renderConnectedChat(messages = []) {
   await screen.findByText(/Keep payments and agreements/);
   const socket = getFakeSocket();
   await socket.acceptConnection();
-  // Connecting refreshes every open query, the chat's heading included.
-  await waitFor(() =>
-    expect(device.server.getRequests(`GET /threads/${THREAD_ID}`)).toHaveLength(2),
-  );
+  // Joining the room fetches the messages that were sent in the meantime.
+  await waitFor(() => expect(device.server.getRequests(LIST_ROUTE)).toHaveLength(2));
   return { ...device, socket };
 }
 
