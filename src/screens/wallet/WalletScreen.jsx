@@ -44,6 +44,7 @@ function useWalletWithTransactions() {
 
 function WalletSummary({ wallet }) {
   const navigation = useNavigation();
+  const isProfessional = isProfessionalRole(useActiveRole().activeRole);
   return (
     <>
       <BalanceCard wallet={wallet} />
@@ -63,7 +64,11 @@ function WalletSummary({ wallet }) {
         />
       </Row>
       <WithdrawalHoldNotice wallet={wallet} />
-      <Section title="Transactions" />
+      <Section
+        title="Transactions"
+        actionLabel="Earnings"
+        onAction={isProfessional ? () => navigation.navigate('EarningsReport') : undefined}
+      />
     </>
   );
 }
