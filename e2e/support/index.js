@@ -3,4 +3,4 @@ export { expect } from '@playwright/test';
 export { createEmail, PASSWORD, YABA } from './accountBuilders';
 export { test } from './fixtures';
 export { getButton, getField, getText } from './locators';
-export { choosePhotos, PHOTO_PATH, uploadPhoto } from './photos';
+export { choosePhotos, uploadPhoto } from './photos';

@@ -1,7 +1,7 @@
 import { openAsBlob } from 'node:fs';
 import path from 'node:path';
 
-export const PHOTO_PATH = path.join(__dirname, 'photo.jpg');
+const PHOTO_PATH = path.join(__dirname, 'photo.jpg');
 
 /** Uploads the sample photo through the API and returns its media id. */
 export async function uploadPhoto(account, purpose = 'photo') {

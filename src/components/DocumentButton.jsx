@@ -2,21 +2,12 @@ import { useApi } from '../api/ApiContext';
 import { useAsyncAction } from '../hooks/useAsyncAction';
 import { usePlatform } from '../platform/PlatformContext';
 import { Button } from './Button';
-import { IconButton } from './IconButton';
 import { useToast } from './overlay/ToastProvider';
 
 const ACTION_ICONS = { open: 'file-document-outline', share: 'share-variant-outline' };
 
 /** Downloads a PDF or CSV from the API, then opens or shares it, as `action` says. */
-export function DocumentButton({
-  url,
-  path,
-  query,
-  fileName,
-  action = 'open',
-  isIconOnly = false,
-  ...props
-}) {
+export function DocumentButton({ url, path, query, fileName, action = 'open', ...props }) {
   const api = useApi();
   const { fileTransfer } = usePlatform();
   const toast = useToast();
@@ -30,9 +21,13 @@ export function DocumentButton({
   }
 
   const { run, isPending } = useAsyncAction(exportDocument, { onError: toast.showError });
-  const icon = ACTION_ICONS[action];
-  if (isIconOnly) {
-    return <IconButton icon={icon} isDisabled={isPending} onPress={run} {...props} />;
-  }
-  return <Button variant="secondary" icon={icon} isPending={isPending} onPress={run} {...props} />;
+  return (
+    <Button
+      variant="secondary"
+      icon={ACTION_ICONS[action]}
+      isPending={isPending}
+      onPress={run}
+      {...props}
+    />
+  );
 }

@@ -6,7 +6,7 @@ export function parseQuantity(text) {
 }
 
 /** Converts the API's `qty`, which has at most 3 decimals, to integer thousandths. */
-export function toThousandths(qty) {
+function toThousandths(qty) {
   return Math.round(qty * 1000);
 }
 

@@ -1,5 +1,7 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
+import { saveFormDraft } from '../../storage/formDrafts';
+import { createScopedStorage } from '../../storage/scopedStorage';
 import { buildUser, fillField, pressButton, renderScreen } from '../../testing';
 import { queueReport } from '../../testing/reportIssue';
 import { AccountDeletionScreen } from './AccountDeletionScreen';
@@ -115,4 +117,14 @@ test('a deletion request can be cancelled', async () => {
   await pressButton('Keep my account');
 
   expect(await screen.findByText('Your account will not be deleted.')).toBeOnTheScreen();
+});
+
+test('sign-out warns about an autosaved form', async () => {
+  const { platform } = await renderScreen(SettingsScreen);
+  const userStorage = createScopedStorage(platform.storage, 'user:user-1');
+  saveFormDraft(userStorage, { key: 'quote:job-1', id: 'draft-1', values: { days: '2' } });
+
+  await pressButton('Sign out');
+
+  expect(await screen.findByText(/deletes 1 unsent draft/)).toBeOnTheScreen();
 });
