@@ -1,7 +1,13 @@
 import { useWatch } from 'react-hook-form';
 
-import { AmountField, Column, IntegerField, PhotoField, TextField } from '../../components';
-import { FieldRow } from '../../components/form/FieldRow';
+import {
+  AmountField,
+  Column,
+  FieldRow,
+  IntegerField,
+  PhotoField,
+  TextField,
+} from '../../components';
 import { UnitSuggestions } from './UnitSuggestions';
 
 export function CatalogItemFields() {

@@ -1,7 +1,13 @@
 import { useWatch } from 'react-hook-form';
 
-import { AmountField, DateField, EmailField, SegmentedField, TextField } from '../../components';
-import { FieldRow } from '../../components/form/FieldRow';
+import {
+  AmountField,
+  DateField,
+  EmailField,
+  FieldRow,
+  SegmentedField,
+  TextField,
+} from '../../components';
 
 const RENT_CYCLE_OPTIONS = [
   { value: 'yearly', label: 'Yearly' },

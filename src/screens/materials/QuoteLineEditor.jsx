@@ -7,11 +7,11 @@ import {
   Button,
   Card,
   Column,
+  FieldRow,
   PickerField,
   QuantityField,
   Row,
 } from '../../components';
-import { FieldRow } from '../../components/form/FieldRow';
 import { formatUnitQuantity } from '../../utils/units';
 import { NewCatalogItemSheet } from '../catalog/NewCatalogItemSheet';
 import { CatalogPickerSheet } from './CatalogPickerSheet';

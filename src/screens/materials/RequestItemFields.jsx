@@ -1,7 +1,6 @@
 import { useFieldArray } from 'react-hook-form';
 
-import { Button, Card, IconButton, QuantityField, TextField } from '../../components';
-import { FieldRow } from '../../components/form/FieldRow';
+import { Button, Card, FieldRow, IconButton, QuantityField, TextField } from '../../components';
 import { UnitSuggestions } from '../catalog/UnitSuggestions';
 import { EMPTY_ITEM, MAX_REQUEST_ITEMS } from './materialRequestForm';
 

@@ -7,6 +7,7 @@ import {
   AmountField,
   DateField,
   DetailRow,
+  FieldRow,
   FormScreen,
   IconLabel,
   IntegerField,
@@ -14,7 +15,6 @@ import {
   Section,
   useZodForm,
 } from '../../components';
-import { FieldRow } from '../../components/form/FieldRow';
 import { addToDate, getToday } from '../../utils/dates';
 import { formatJobLocation } from '../jobs/formatJobLocation';
 import { QuoteLineEditor } from './QuoteLineEditor';

@@ -1,4 +1,4 @@
-import { ProportionBar } from '../../components/ProportionBar';
+import { ProportionBar } from '../../components';
 
 /** `counts` is a property or a portfolio summary. */
 export function OccupancyBar({ counts }) {

@@ -1,8 +1,16 @@
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { Amount, AppText, Button, Column, ListRow, Row, RowGroup } from '../../components';
-import { ProportionBar } from '../../components/ProportionBar';
+import {
+  Amount,
+  AppText,
+  Button,
+  Column,
+  ListRow,
+  ProportionBar,
+  Row,
+  RowGroup,
+} from '../../components';
 
 const INITIAL_ROW_COUNT = 12;
 

@@ -1,7 +1,6 @@
 import { useState } from 'react';
 
-import { AppText, Column, SegmentedControl, Select } from '../../components';
-import { FieldRow } from '../../components/form/FieldRow';
+import { AppText, Column, FieldRow, SegmentedControl, Select } from '../../components';
 import {
   getRecentRange,
   listMonthOptions,
