@@ -22,8 +22,10 @@ const COLUMNS = [
   },
   { header: 'Artisan', renderCell: ({ escrow }) => <PersonLink person={escrow.payee} /> },
   createTimeColumn('Requested', ({ advance }) => advance.created_at),
-  createAmountColumn('Amount', ({ advance }) => advance.amount_kobo),
-  createAmountColumn('Already paid', ({ escrow }) => escrow.released_kobo),
+  {
+    ...createAmountColumn('Amount', ({ advance }) => advance.amount_kobo),
+    renderDetail: ({ escrow }) => `${formatNaira(escrow.released_kobo)} paid before`,
+  },
   {
     ...createAmountColumn('Limit', row => row.limit_kobo),
     renderDetail: row => `Labour ${formatNaira(row.labour_kobo)}`,

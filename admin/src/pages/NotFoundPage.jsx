@@ -1,11 +1,11 @@
-import { Link } from 'react-router';
-
 import { Page } from '../components/Page';
 
 export function NotFoundPage() {
   return (
-    <Page title="Page not found" description="There is no page at this address.">
-      <Link to="/">Go to the dashboard</Link>
-    </Page>
+    <Page
+      title="Page not found"
+      description="There is no page at this address."
+      parent={{ path: '/', label: 'Go to the dashboard' }}
+    />
   );
 }

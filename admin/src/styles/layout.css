@@ -97,6 +97,13 @@
   }
 }
 
+.current-admin p,
+.current-admin small {
+  overflow: hidden;
+  text-overflow: ellipsis;
+  white-space: nowrap;
+}
+
 .page-header,
 .toolbar {
   display: flex;

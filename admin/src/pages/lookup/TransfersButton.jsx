@@ -1,3 +1,4 @@
+import { Copy } from 'lucide-react';
 import { useState } from 'react';
 
 import { formatNaira } from '../../../../src/utils/money';
@@ -42,11 +43,22 @@ function TransferTable({ accountId }) {
           empty={{ title: 'No transfers', message: 'No money has moved in or out.' }}
         />
       </div>
-      <small>
-        ID <span className="identifier">{accountId}</span>
-      </small>
+      <div className="button-row">
+        <CopyIdButton id={accountId} />
+      </div>
     </div>
   );
+}
+
+function CopyIdButton({ id }) {
+  const [isCopied, setIsCopied] = useState(false);
+
+  async function copyId() {
+    await navigator.clipboard.writeText(id);
+    setIsCopied(true);
+  }
+
+  return <Button label={isCopied ? 'ID copied' : 'Copy ID'} icon={Copy} onClick={copyId} />;
 }
 
 function createColumns(accountId) {
