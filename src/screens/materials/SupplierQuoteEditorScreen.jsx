@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
 
 import { useCatalogSuggestions } from '../../api/catalog';
@@ -17,6 +18,7 @@ import {
 } from '../../components';
 import { addToDate, getToday } from '../../utils/dates';
 import { formatJobLocation } from '../jobs/formatJobLocation';
+import { refetchTogether } from '../portfolio/refetchTogether';
 import { QuoteLineEditor } from './QuoteLineEditor';
 import { calculateQuoteTotal } from './quotePricing';
 import {
@@ -31,10 +33,11 @@ import {
 export function SupplierQuoteEditorScreen({ route }) {
   const requestQuery = useMaterialRequest(route.params.requestId);
   const suggestionsQuery = useCatalogSuggestions(route.params.requestId);
+  const [openedAt] = useState(Date.now);
   // A form that began from cached prices begins again from current ones. Autosave keeps any edits.
-  const formKey = suggestionsQuery.isFetchedAfterMount ? 'current' : 'cached';
+  const formKey = suggestionsQuery.dataUpdatedAt >= openedAt ? 'current' : 'cached';
   return (
-    <QueryGate query={requestQuery}>
+    <QueryGate query={refetchTogether(requestQuery, suggestionsQuery)}>
       {request => (
         <QueryGate query={suggestionsQuery}>
           {({ items }) => <QuoteForm key={formKey} request={request} suggestions={items} />}

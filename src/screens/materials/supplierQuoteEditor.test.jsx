@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
 import { buildErrorResponse, buildPage, fillField, pressButton, renderScreen } from '../../testing';
 import {
@@ -173,9 +173,15 @@ test('a revision starts from the withdrawn quote', async () => {
 });
 
 describe('after a restart', () => {
+  function waitForCachedSuggestions(storage) {
+    const readAllValues = () => storage.listKeys().map(key => storage.getString(key));
+    return waitFor(() => expect(readAllValues().join()).toContain('catalog_items'));
+  }
+
   async function restartEditedQuote(options) {
     const { platform } = await renderEditor();
     await fillField('Price of Cement', '9,100');
+    await waitForCachedSuggestions(platform.storage);
     await screen.unmountAsync();
     return renderEditor({ platform, ...options });
   }

@@ -83,7 +83,7 @@ export function PropertyDetailScreen({ route }) {
     );
   }
 
-  return <QueryGate query={propertyQuery}>{renderSection}</QueryGate>;
+  return <QueryGate query={refetchTogether(propertyQuery, unitsQuery)}>{renderSection}</QueryGate>;
 }
 
 function PropertyOverview({ property, section, onChangeSection }) {

@@ -119,6 +119,23 @@ describe('property detail', () => {
     expect(screen.getByLabelText('Unit name')).toHaveDisplayValue('Flat 2');
   });
 
+  test('one retry loads the property and its units', async () => {
+    const { server } = await renderProperty({
+      user: MANAGER,
+      responses: {
+        'GET /properties/property-1': buildErrorResponse(503),
+        'GET /properties/property-1/units': buildErrorResponse(503),
+      },
+    });
+    await screen.findByText('Could not load this');
+    server.setResponse('GET /properties/property-1', buildProperty());
+    server.setResponse('GET /properties/property-1/units', buildPage([buildUnit()]));
+
+    await pressButton('Try again');
+
+    expect(await screen.findByText('Flat 1')).toBeOnTheScreen();
+  });
+
   test('shows a member the spending limit without the owner controls', async () => {
     await renderProperty({
       property: buildProperty({

@@ -1,7 +1,7 @@
-/** Returns `listQuery` with a `refetch` that also refreshes the query behind the list's header. */
-export function refetchTogether(listQuery, headerQuery) {
+/** Returns `query` with a `refetch` that also refreshes `otherQuery`, so one retry or pull serves both. */
+export function refetchTogether(query, otherQuery) {
   return {
-    ...listQuery,
-    refetch: options => Promise.all([listQuery.refetch(options), headerQuery?.refetch(options)]),
+    ...query,
+    refetch: options => Promise.all([query.refetch(options), otherQuery?.refetch(options)]),
   };
 }
