@@ -1,6 +1,9 @@
+import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 
+import { useCurrentUser } from '../../auth/SessionContext';
 import { Button, Column, IconButton, Row, Screen } from '../../components';
+import { findProfessionalProfile } from '../../utils/roles';
 import { CatalogItemRow } from './CatalogItemRow';
 import { CatalogList } from './CatalogList';
 import { QuickEditSheet } from './QuickEditSheet';
@@ -28,7 +31,34 @@ export function CatalogScreen({ navigation }) {
     );
   }
 
-  const footer = (
+  return (
+    <Screen isScrollable={false} footer={<CatalogActions />}>
+      <CatalogList
+        empty={{
+          title: 'Add what you sell',
+          message: 'You quote from your catalogue. Add your first item, or import a price list.',
+        }}
+        renderRow={renderRow}
+      />
+      {quickEditItem && (
+        <QuickEditSheet item={quickEditItem} onClose={() => setQuickEditItem(null)} />
+      )}
+    </Screen>
+  );
+}
+
+function CatalogActions() {
+  const navigation = useNavigation();
+  const profile = findProfessionalProfile(useCurrentUser(), 'supplier');
+  if (!profile) {
+    return (
+      <Button
+        label="Set up your shop first"
+        onPress={() => navigation.navigate('ServiceArea', { kind: 'supplier' })}
+      />
+    );
+  }
+  return (
     <Row>
       <Button
         label="Import"
@@ -44,19 +74,5 @@ export function CatalogScreen({ navigation }) {
         onPress={() => navigation.navigate('NewCatalogItem')}
       />
     </Row>
-  );
-  return (
-    <Screen isScrollable={false} footer={footer}>
-      <CatalogList
-        empty={{
-          title: 'Add what you sell',
-          message: 'You quote from your catalogue. Add your first item, or import a price list.',
-        }}
-        renderRow={renderRow}
-      />
-      {quickEditItem && (
-        <QuickEditSheet item={quickEditItem} onClose={() => setQuickEditItem(null)} />
-      )}
-    </Screen>
   );
 }

@@ -130,6 +130,16 @@ test('deleting an edited item leaves the form without asking about the edits', a
   expect(server.getRequests(DELETE_ROUTE)).toHaveLength(1);
 });
 
+test('sends a supplier with no profile to set one up', async () => {
+  const { getCurrentRoute } = await renderScreen(CatalogScreen, {
+    responses: { 'GET /catalog-items': buildPage([]) },
+  });
+
+  await pressButton('Set up your shop first');
+
+  expect(getCurrentRoute()).toEqual({ name: 'ServiceArea', params: { kind: 'supplier' } });
+});
+
 test('says when a search matches nothing', async () => {
   await renderAsSupplier(CatalogScreen);
 
