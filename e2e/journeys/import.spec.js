@@ -1,15 +1,5 @@
 import { createEmail, expect, getButton, getText, test } from '../support';
-
-async function chooseSpreadsheet(page, lines) {
-  const fileChooser = page.waitForEvent('filechooser');
-  await getButton(page, 'Choose a file').click();
-  const file = {
-    name: 'rent-roll.csv',
-    mimeType: 'text/csv',
-    buffer: Buffer.from(lines.join('\r\n')),
-  };
-  await (await fileChooser).setFiles(file);
-}
+import { chooseSpreadsheet } from '../support/spreadsheets';
 
 test('a manager imports a rent roll, placing a pin for an unknown address', async ({
   api,

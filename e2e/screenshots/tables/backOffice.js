@@ -1,4 +1,5 @@
 import { removeListItems } from '../rewrites';
+import { BANK_CREDITS, BANK_PAYOUTS, listBankRecords } from './bankRecords';
 
 const ADMIN = { user: 'admin' };
 const QUEUE = { user: 'admin', emptyRewrite: removeListItems };
@@ -15,9 +16,11 @@ export const BACK_OFFICE_SCREENS = [
   { name: 'UnconfirmedPage', ...QUEUE, url: '/unconfirmed' },
   { name: 'CasePage-dispute', ...ADMIN, url: '/cases/{disputedJob.escrow.id}' },
   { name: 'CasePage-unconfirmed', ...ADMIN, url: '/cases/{doneJob.escrow.id}' },
-  { name: 'BankCreditsPage', ...ADMIN, url: '/bank-credits' },
-  { name: 'PayoutsPage', ...ADMIN, url: '/payouts' },
+  { name: 'BankCreditsPage', ...QUEUE, url: '/bank-credits', rewrite: listBankRecords(BANK_CREDITS) },
+  { name: 'BankCreditsPage-record', ...ADMIN, url: '/bank-credits', rewrite: listBankRecords(BANK_CREDITS), steps: ['Record a credit'] },
+  { name: 'PayoutsPage', ...QUEUE, url: '/payouts', rewrite: listBankRecords(BANK_PAYOUTS) },
   { name: 'LookupPage', ...ADMIN, url: '/lookup?search=Adaeze' },
+  { name: 'LookupPage-transfers', ...ADMIN, url: '/lookup?search={artisan.email}', steps: ['Transfers'] },
   { name: 'AuditLogPage', ...QUEUE, url: '/audit-log' },
   { name: 'NotFoundPage', ...ADMIN, url: '/no-such-page' },
 ];

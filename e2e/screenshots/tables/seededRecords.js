@@ -48,6 +48,8 @@ export const SEEDED_RECORDS = {
   catalogItem: findRecord('supplier', '/catalog-items?search=cement'),
 
   property: findRecord('landlord', '/properties', { name: 'Balogun Court' }),
+  offplatformProperty: findRecord('manager', '/properties', { name: 'Okoro House' }),
+  expiringTenancy: findRecord('manager', '/leases?filter=expiring'),
   tenancy: findRecord('tenant', '/leases?filter=own'),
   unpaidTenancy: findRecord('manager', '/leases?filter=rent_due'),
 };
