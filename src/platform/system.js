@@ -1,4 +1,5 @@
-import { Clipboard, Linking, Share } from 'react-native';
+import Clipboard from '@react-native-clipboard/clipboard';
+import { Linking, Share } from 'react-native';
 
 export const system = {
   openSettings: () => Linking.openSettings(),
