@@ -13,10 +13,14 @@ import (
 
 	"ulofix/server/api"
 	"ulofix/server/internal/admin"
+	"ulofix/server/internal/apperror"
 	"ulofix/server/internal/database"
 	"ulofix/server/internal/money"
 	"ulofix/server/internal/payment/banktransfer"
 )
+
+var errPayerErased = apperror.NewConflict("payer_erased",
+	"The payer has deleted their account, so nobody could withdraw this money. Send it back from the bank.")
 
 type creditRow struct {
 	banktransfer.Credit
@@ -76,6 +80,9 @@ func (s *Service) decideCredit(ctx context.Context, adminID uuid.UUID, action ad
 		if err != nil {
 			return nil, err
 		}
+		if err := checkPayerNotErased(tx, credit); err != nil {
+			return nil, err
+		}
 		if err := admin.RecordDecision(tx, adminID, action, credit.ID, &credit.AmountKobo); err != nil {
 			return nil, err
 		}
@@ -88,6 +95,25 @@ func (s *Service) decideCredit(ctx context.Context, adminID uuid.UUID, action ad
 		slog.WarnContext(ctx, "bank credit not applied; the next sweep retries it", "error", err)
 	}
 	return row.toAPI(), nil
+}
+
+// checkPayerNotErased refuses a match that would be refunded to a wallet whose owner can no longer sign in.
+func checkPayerNotErased(tx *database.Session, credit *banktransfer.Credit) error {
+	if credit.Status != api.BankCreditStatusMatched {
+		return nil
+	}
+	var isErased bool
+	err := tx.Raw(`
+		SELECT users.erased_at IS NOT NULL FROM charges
+		JOIN checkouts ON checkouts.id = checkout_id JOIN users ON users.id = checkouts.payer_id
+		WHERE reference = ?`, credit.Reference).Find(&isErased).Error
+	if err != nil {
+		return fmt.Errorf("find payer of bank credit %s: %w", credit.ID, err)
+	}
+	if isErased {
+		return errPayerErased
+	}
+	return nil
 }
 
 // syncCredit takes the path of a gateway's webhook.

@@ -9,6 +9,7 @@ import (
 	"github.com/stretchr/testify/require"
 
 	"ulofix/server/api"
+	"ulofix/server/dev/devserver"
 	"ulofix/server/internal/money"
 	"ulofix/server/internal/payment"
 	"ulofix/server/internal/payment/banktransfer"
@@ -219,4 +220,17 @@ func TestCreditSearchIgnoresPunctuationAndKeepsStatusFilter(t *testing.T) {
 
 	require.Len(t, listItems[api.BankCredit](t, operator, "/admin/bank-credits?search=nip/0001&status=unmatched"), 1)
 	require.Empty(t, listItems[api.BankCredit](t, operator, "/admin/bank-credits?search=NIP0001&status=matched"))
+}
+
+func TestCreditFromErasedPayerIsRefused(t *testing.T) {
+	t.Parallel()
+	server := newBankTransferServer(t)
+	job, reference := createCheckout(t, server)
+	server.AdvanceClock(t, 25*time.Hour)
+	job.Client.Post(t, "/me/deletion-request", api.PasswordRequest{Password: devserver.Password}).RequireSuccess(t)
+	server.AdvanceClock(t, 14*24*time.Hour)
+
+	response := postCredit(t, server, uuid.NewString(), reference, testserver.QuoteTotalKobo)
+
+	require.Equal(t, "payer_erased", response.Error.Code)
 }
