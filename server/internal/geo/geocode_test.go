@@ -48,6 +48,11 @@ func TestGeocodeAddressKeepsPlaceBeforeNumberedStreet(t *testing.T) {
 	})
 }
 
+func TestGeocodeAddressKeepsPlaceBeforeUnderBridge(t *testing.T) {
+	t.Parallel()
+	assertBestMatches(t, PrecisionLocality, map[string]string{"Ajah Under Bridge": "Ajah, Lagos"})
+}
+
 func TestGeocodeAddressFindsNothingInStreetNameAlone(t *testing.T) {
 	t.Parallel()
 	assertNoMatches(t, "14 Ikorodu Road", "Lekki-Epe Expressway", "5 Aminu Kano Cres.")
@@ -110,6 +115,7 @@ func TestGeocodeAddressAcceptsSpellingVariants(t *testing.T) {
 		"Abẹ́òkúta":          "Abeokuta, Ogun",
 		"Ɗorayi, Kano":       "Dorayi, Kano",
 		"Woji, Portharcourt": "Woji, Rivers",
+		"Markurdi":           "Makurdi, Benue",
 		"Sango Otta":         "Ota, Ogun",
 		"Ya\u200bba":         "Yaba, Lagos",
 	})
@@ -134,6 +140,16 @@ func TestGeocodeAddressResolvesSharedNameFromContext(t *testing.T) {
 		"Ejigbo, Osun":        "Ejigbo, Osun",
 		"Uba, Borno":          "Uba, Borno",
 		"Oyo, Oyo State":      "Oyo, Oyo",
+	})
+}
+
+func TestGeocodeAddressKeepsNeighbourhoodNamedAfterDistantPlace(t *testing.T) {
+	t.Parallel()
+	assertBestMatches(t, PrecisionLocality, map[string]string{
+		"Owode Onirin":              "Owode Onirin, Lagos",
+		"Isheri Osun":               "Isheri Oshun, Lagos",
+		"Dutse, Bwari Area Council": "Dutse Alhaji, FCT",
+		"Eleme Junction, PH":        "Rumuokwurusi, Rivers",
 	})
 }
 
@@ -170,7 +186,11 @@ func TestGeocodeAddressReturnsRegionForLargeCityAlone(t *testing.T) {
 
 func TestGeocodeAddressReturnsRegionForWideDistrict(t *testing.T) {
 	t.Parallel()
-	assertBestMatches(t, PrecisionRegion, map[string]string{"Eleko junction, Ibeju-Lekki, Lagos": "Ibeju-Lekki, Lagos"})
+	assertBestMatches(t, PrecisionRegion, map[string]string{
+		"Eleko junction, Ibeju-Lekki, Lagos": "Ibeju-Lekki, Lagos",
+		"Eleko, Lekki":                       "Ibeju-Lekki, Lagos",
+		"Lekki Free Zone":                    "Ibeju-Lekki, Lagos",
+	})
 }
 
 func TestGeocodeAddressReturnsRegionForStateAlone(t *testing.T) {

@@ -17,7 +17,7 @@ var streetTypes = newWordSet(`road rd street st str close cl avenue ave av cresc
 
 // landmarkPrepositions precede the name of something near the address.
 var landmarkPrepositions = newWordSet(`opposite opp behind beside besides near by after before
-	adjacent facing off along towards to from`)
+	adjacent facing off along under towards to from`)
 
 // buildingTypes follow a name that may be borrowed from a distant place, as in "Kano House".
 var buildingTypes = newWordSet(`bank hotel hotels house lodge plaza mall hall towers court suites
