@@ -20,9 +20,9 @@ const (
 // and parses a number format (numFmt) again for every cell that refers to it.
 var maxElementBytes = map[string]int64{"row": 64 << 10, "si": 16 << 10, "numFmt": 1 << 10}
 
-// checkArchiveSize returns errTooMuchContent for an XLSX file that would take too much memory to read.
+// scanArchive fills merges, and returns errTooMuchContent for an XLSX file that would take too much memory to read.
 // archive/zip fails on a part that is longer than its declared size, so those sizes can be trusted.
-func checkArchiveSize(content []byte) error {
+func scanArchive(content []byte, merges mergeIndex) error {
 	archive, err := zip.NewReader(bytes.NewReader(content), int64(len(content)))
 	if err != nil {
 		return err
@@ -34,17 +34,18 @@ func checkArchiveSize(content []byte) error {
 		}
 		remainingBytes -= part.UncompressedSize64
 	}
-	var counter elementCounter
+	scanner := partScanner{merges: merges}
 	for _, part := range archive.File {
-		if err := counter.scanPart(part); err != nil {
+		if err := scanner.scanPart(part); err != nil {
 			return err
 		}
 	}
 	return nil
 }
 
-type elementCounter struct {
+type partScanner struct {
 	elementCount int
+	merges       mergeIndex
 }
 
 // openElement is an XML element that must close by maxOffset.
@@ -54,7 +55,7 @@ type openElement struct {
 }
 
 // scanPart also refuses a sheet that is cut short, of which excelize would return only the first rows.
-func (c *elementCounter) scanPart(part *zip.File) error {
+func (s *partScanner) scanPart(part *zip.File) error {
 	reader, err := part.Open()
 	if err != nil {
 		return err
@@ -65,7 +66,7 @@ func (c *elementCounter) scanPart(part *zip.File) error {
 	stack := []openElement{{maxOffset: maxUnpackedBytes}}
 	for {
 		parent, startOffset := lo.LastOrEmpty(stack), decoder.InputOffset()
-		if c.elementCount > maxElementCount || startOffset > parent.maxOffset {
+		if s.elementCount > maxElementCount || startOffset > parent.maxOffset {
 			return errTooMuchContent
 		}
 		token, err := decoder.Token()
@@ -79,7 +80,8 @@ func (c *elementCounter) scanPart(part *zip.File) error {
 			if name == "c" && !isCellParent(stack) {
 				return errUnreadable
 			}
-			c.elementCount++
+			s.elementCount++
+			s.merges.addElement(part.Name, element)
 			stack = append(stack, openElement{name, min(parent.maxOffset, startOffset+lo.ValueOr(maxElementBytes, name, maxUnpackedBytes))})
 		case xml.EndElement:
 			stack = stack[:len(stack)-1]

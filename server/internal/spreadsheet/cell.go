@@ -21,7 +21,9 @@ const (
 
 var (
 	// blankSpellings are what people type for "nothing here".
-	blankSpellings      = []string{"", "-", "--", "–", "—", "n/a", "nil", "none", "null"}
+	blankSpellings = []string{"", "-", "--", "–", "—", "n/a", "nil", "none", "null"}
+	// dittoSpellings are what people type for "the same as the row above".
+	dittoSpellings      = []string{`"`, "''", "“", "”", "〃", "-do-", "ditto", "same as above"}
 	formulaErrorPattern = regexp.MustCompile(`^#(REF!|VALUE!|NAME\?|DIV/0!|NUM!|NULL!|N/A|#+)$`)
 )
 
@@ -39,6 +41,8 @@ type Cell struct {
 func (c Cell) IsBlank() bool {
 	return c.number == "" && slices.Contains(blankSpellings, strings.ToLower(c.Text))
 }
+
+func (c Cell) isDitto() bool { return slices.Contains(dittoSpellings, strings.ToLower(c.Text)) }
 
 // ParseText returns Text if it has at most maxLength characters and is not a formula's error value.
 func (c Cell) ParseText(maxLength int) (string, error) {

@@ -13,7 +13,7 @@ import (
 )
 
 var (
-	ownerColumn = &Column{Name: "Owner", Aliases: []string{"Landlord name"}, IsRequired: true}
+	ownerColumn = &Column{Name: "Owner", Aliases: []string{"Landlord name"}, IsRequired: true, CanSpanRows: true}
 	valueColumn = &Column{Name: "Value"}
 	testColumns = []*Column{ownerColumn, valueColumn}
 
@@ -43,6 +43,10 @@ func readTestTable(t *testing.T, content []byte) *Table {
 	table, err := ReadTable(content, testColumns)
 	require.NoError(t, err)
 	return table
+}
+
+func listTexts(table *Table, column *Column) []string {
+	return lo.Map(table.Rows, func(row Row, _ int) string { return row.GetCell(column).Text })
 }
 
 func TestReadTableReadsFilesAsPeopleSaveThem(t *testing.T) {
@@ -90,6 +94,12 @@ func TestReadTableNumbersRowsAsASpreadsheetDoes(t *testing.T) {
 
 func TestReadTableMarksARowWithAnUnquotedComma(t *testing.T) {
 	require.True(t, readTestTable(t, []byte("Owner,Value\nAda,1,200")).Rows[0].HasExtraCells)
+}
+
+func TestReadTableReadsADittoMarkAsTheCellAbove(t *testing.T) {
+	table := readTestTable(t, []byte("Owner\nAda\n-do-\nDitto\nObi\n”"))
+
+	require.Equal(t, []string{"Ada", "Ada", "Ada", "Obi", "Obi"}, listTexts(table, ownerColumn))
 }
 
 func TestReadTableListsIgnoredHeadings(t *testing.T) {

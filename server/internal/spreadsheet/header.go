@@ -23,6 +23,8 @@ type Column struct {
 	Name       string
 	Aliases    []string
 	IsRequired bool
+	// CanSpanRows applies a merged cell to each of its rows. An amount cannot: it may be their total.
+	CanSpanRows bool
 }
 
 func foldHeading(heading string) string {

@@ -57,6 +57,8 @@ type record struct {
 type sheet struct {
 	name    string
 	records []record
+	// lastMergedRowNumbers is keyed by the first cell of each merged range.
+	lastMergedRowNumbers map[cellPosition]int
 	// err is reported only if this sheet is the one with the headings.
 	err error
 }

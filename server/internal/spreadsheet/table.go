@@ -44,6 +44,13 @@ func (r Row) GetCell(column *Column) Cell {
 	return r.cells[index]
 }
 
+func (r *Row) setCell(columnIndex int, cell Cell) {
+	for len(r.cells) <= columnIndex {
+		r.cells = append(r.cells, Cell{})
+	}
+	r.cells[columnIndex] = cell
+}
+
 // hasData is false for a row that is blank in every known column, and for a row of totals.
 func (r Row) hasData() bool {
 	if lo.EveryBy(lo.Compact(r.columns), func(column *Column) bool { return r.GetCell(column).IsBlank() }) {
@@ -75,11 +82,27 @@ func (h header) buildTable() (*Table, error) {
 	for index, cell := range h.sheet.records[h.recordIndex].cells {
 		if column := h.columns[index]; column != nil {
 			table.Headings[column] = shortenText(cell.Text)
+			h.fillRepeatedCells(table.Rows, index)
 		} else if !cell.IsBlank() {
 			table.IgnoredHeadings = append(table.IgnoredHeadings, shortenText(cell.Text))
 		}
 	}
 	return table, nil
+}
+
+// fillRepeatedCells copies the cell above into each ditto mark, and into the later rows of a merged cell.
+func (h header) fillRepeatedCells(rows []Row, columnIndex int) {
+	column := h.columns[columnIndex]
+	var cellAbove Cell
+	lastMergedRowNumber := 0
+	for index := range rows {
+		row := &rows[index]
+		if row.GetCell(column).isDitto() || (column.CanSpanRows && row.Number <= lastMergedRowNumber) {
+			row.setCell(columnIndex, cellAbove)
+		}
+		cellAbove = row.GetCell(column)
+		lastMergedRowNumber = max(lastMergedRowNumber, h.sheet.lastMergedRowNumbers[cellPosition{columnIndex + 1, row.Number}])
+	}
 }
 
 func (h header) listRows() []Row {

@@ -21,6 +21,7 @@ const (
 // workbookReader reads sheets within one budget, since many cells can refer to one long shared string.
 type workbookReader struct {
 	file          *excelize.File
+	merges        mergeIndex
 	uses1904Dates bool
 	byteCount     int
 }
@@ -44,7 +45,8 @@ func readWorkbook(content []byte, columns []*Column) (*Table, error) {
 }
 
 func readVisibleSheets(content []byte) ([]*sheet, error) {
-	if err := checkArchiveSize(content); err != nil {
+	merges := newMergeIndex()
+	if err := scanArchive(content, merges); err != nil {
 		return nil, err
 	}
 	// With equal limits, excelize writes no temporary file.
@@ -57,7 +59,7 @@ func readVisibleSheets(content []byte) ([]*sheet, error) {
 	if err != nil {
 		return nil, err
 	}
-	reader := workbookReader{file: file, uses1904Dates: lo.FromPtr(properties.Date1904)}
+	reader := workbookReader{file: file, merges: merges, uses1904Dates: lo.FromPtr(properties.Date1904)}
 	names := file.GetSheetList()
 	if len(names) > maxSheetCount {
 		return nil, errTooMuchContent
@@ -76,7 +78,7 @@ func (r *workbookReader) readSheet(name string) (*sheet, error) {
 	if err := errors.Join(displayedError, storedError); err != nil {
 		return nil, err
 	}
-	result := &sheet{name: name}
+	result := &sheet{name: name, lastMergedRowNumbers: r.merges.buildLastRowNumbers(name)}
 	for rowNumber := 1; result.err == nil && displayedRows.Next() && storedRows.Next(); rowNumber++ {
 		cells, err := r.readCells(displayedRows, storedRows)
 		if err != nil {

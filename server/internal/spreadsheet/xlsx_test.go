@@ -39,6 +39,18 @@ func addSheet(file *excelize.File, name string, value any) {
 	lo.Must0(file.SetSheetRow(name, "A2", &[]any{"Ada", value}))
 }
 
+// buildMergedWorkbook returns a workbook whose second sheet has Value in column B, Owner in column C and one merged range.
+func buildMergedWorkbook(firstCellName, lastCellName string) []byte {
+	const name = "Rent roll"
+	file := excelize.NewFile()
+	lo.Must(file.NewSheet(name))
+	lo.Must0(file.SetSheetCol(name, "A1", &[]any{"S/N", 1, 2, 3}))
+	lo.Must0(file.SetSheetCol(name, "B1", &[]any{"Value", 500, 600, 700}))
+	lo.Must0(file.SetSheetCol(name, "C1", &[]any{"Owner", "Ada", "Obi"}))
+	lo.Must0(file.MergeCell(name, firstCellName, lastCellName))
+	return encodeWorkbook(file)
+}
+
 func encodeWorkbook(file *excelize.File) []byte { return lo.Must(file.WriteToBuffer()).Bytes() }
 
 func buildWorkbookWithSheetXML(sheetXML string) []byte {
@@ -91,6 +103,18 @@ func TestNumberCellInAnotherUnitIsNotAnAmount(t *testing.T) {
 
 func TestZeroDisplayedAsADashIsNotBlank(t *testing.T) {
 	require.False(t, readValueCell(t, buildWorkbook(0, `#,##0;(#,##0);"-"`)).IsBlank())
+}
+
+func TestMergedCellAppliesToEachOfItsRows(t *testing.T) {
+	table := readTestTable(t, buildMergedWorkbook("C2", "C3"))
+
+	require.Equal(t, []string{"Ada", "Ada", ""}, listTexts(table, ownerColumn))
+}
+
+func TestMergedCellCountsOnceInAColumnThatCannotSpanRows(t *testing.T) {
+	table := readTestTable(t, buildMergedWorkbook("B2", "B3"))
+
+	require.Equal(t, []string{"500", "", "700"}, listTexts(table, valueColumn))
 }
 
 func TestWorkbookWithRowsOnTwoSheetsIsRefused(t *testing.T) {
