@@ -19,10 +19,14 @@ import (
 const upsertBatchSize = 1000
 
 var (
-	itemNameColumn = &spreadsheet.Column{Name: "Name", IsRequired: true, Aliases: []string{"Item", "Items", "Item name", "Product", "Product name", "Material"}}
+	itemNameColumn = &spreadsheet.Column{Name: "Name", IsRequired: true, Aliases: []string{
+		"Item", "Items", "Item name", "Item description", "Description of goods", "Product", "Product name", "Material",
+	}}
 	itemUnitColumn = &spreadsheet.Column{Name: "Unit", IsRequired: true, Aliases: []string{"Units", "Unit of measure", "UOM", "Sold per", "Sold by"}}
 	priceColumn    = &spreadsheet.Column{Name: "Price", IsRequired: true, Aliases: []string{"Unit price", "Price per unit", "Selling price", "Rate"}}
-	stockColumn    = &spreadsheet.Column{Name: "Stock", IsRequired: true, Aliases: []string{"In stock", "Quantity", "Qty", "Quantity in stock", "Qty in stock"}}
+	stockColumn    = &spreadsheet.Column{Name: "Stock", IsRequired: true, Aliases: []string{
+		"In stock", "Quantity", "Qty", "Quantity in stock", "Qty in stock", "Quantity available", "Qty available", "Stock quantity", "Stock qty",
+	}}
 
 	catalogDefinition = definition{
 		columns:     []*spreadsheet.Column{itemNameColumn, itemUnitColumn, priceColumn, stockColumn},

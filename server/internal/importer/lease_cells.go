@@ -24,7 +24,9 @@ var (
 		"monthly": api.RentCycleMonthly, "month": api.RentCycleMonthly, "pm": api.RentCycleMonthly,
 	}
 	// cycleFillerPattern matches what surrounds the cycle in "per annum" or "Monthly rent (NGN)".
-	cycleFillerPattern = regexp.MustCompile(`\b(per|rent|ngn|naira|n)\b| `)
+	cycleFillerPattern = regexp.MustCompile(`\b(per|rent|in|ngn|naira|n)\b| `)
+	// vacancyPattern matches "VACANT", "(unoccupied)" and "Vacant since May".
+	vacancyPattern = regexp.MustCompile(`(?i)^\(?(vacant|unoccupied)( |[.)]?$)`)
 )
 
 // leaseParser reads leases by the conventions of one file.
@@ -45,7 +47,7 @@ func newLeaseParser(table *spreadsheet.Table, today calendar.Date) leaseParser {
 
 // readLease returns nil for a row that describes no lease, or that has a problem.
 func (p leaseParser) readLease(reader *rowReader) *lease.Lease {
-	if lo.EveryBy(leaseColumns, func(column *spreadsheet.Column) bool { return isVacant(reader.GetCell(column)) }) {
+	if !hasLease(reader.Row) {
 		return nil
 	}
 	if reader.GetCell(unitColumn).IsBlank() {
@@ -95,8 +97,11 @@ func (p leaseParser) parseDate(cell spreadsheet.Cell) (calendar.Date, error) {
 	return cell.ParseDate()
 }
 
-func isVacant(cell spreadsheet.Cell) bool {
-	return cell.IsBlank() || strings.EqualFold(cell.Text, "vacant")
+// hasLease is false for a vacant unit, whose row often keeps its asking rent or its last tenant's dates.
+func hasLease(row spreadsheet.Row) bool {
+	cells := lo.Map(leaseColumns, func(column *spreadsheet.Column, _ int) spreadsheet.Cell { return row.GetCell(column) })
+	isVacant := lo.SomeBy(cells, func(cell spreadsheet.Cell) bool { return vacancyPattern.MatchString(cell.Text) })
+	return !isVacant && !lo.EveryBy(cells, spreadsheet.Cell.IsBlank)
 }
 
 func findCycle(text string) api.RentCycle {

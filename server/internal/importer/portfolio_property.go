@@ -46,7 +46,7 @@ func (p *portfolioPlanner) addProperty(row portfolioRow) *indexedProperty {
 	placed := p.pins.placeAddress(row.address)
 	added := property.Property{ID: database.NewID(), Name: lo.EmptyableToPtr(row.propertyName), Location: placed.location}
 	added.Address = row.address
-	if !isSameName(row.ownerName, p.account.Name) {
+	if !p.isOwnName(row.ownerName) {
 		added.OffplatformOwnerName = lo.EmptyableToPtr(row.ownerName)
 	}
 	p.newProperties = append(p.newProperties, added)
@@ -56,7 +56,18 @@ func (p *portfolioPlanner) addProperty(row portfolioRow) *indexedProperty {
 // matchesOwner accepts any name for another user's property, since a file may know them by a different one.
 func (p *portfolioPlanner) matchesOwner(target *indexedProperty, ownerName string) bool {
 	isOwnedByOtherUser := lo.FromPtrOr(target.OwnerUserID, p.account.ID) != p.account.ID
-	return ownerName == "" || isOwnedByOtherUser || isSameName(ownerName, lo.FromPtrOr(target.OffplatformOwnerName, p.account.Name))
+	switch {
+	case ownerName == "" || isOwnedByOtherUser:
+		return true
+	case target.OffplatformOwnerName != nil:
+		return isSameName(ownerName, *target.OffplatformOwnerName)
+	default:
+		return p.isOwnName(ownerName)
+	}
+}
+
+func (p *portfolioPlanner) isOwnName(ownerName string) bool {
+	return lo.SomeBy([]string{p.account.Name, "self", "myself", "me"}, func(name string) bool { return isSameName(ownerName, name) })
 }
 
 func isSameName(a, b string) bool { return spreadsheet.FoldWords(a) == spreadsheet.FoldWords(b) }

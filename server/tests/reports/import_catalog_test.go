@@ -51,6 +51,15 @@ func TestCatalogPreviewGivesEachRowItsStatus(t *testing.T) {
 	require.Equal(t, expected, listStatuses(testserver.DecodeBody[api.ImportResult](t, response)))
 }
 
+func TestCatalogImportReadsTheHeadingsOfAPriceList(t *testing.T) {
+	t.Parallel()
+	supplier := testserver.New(t).CreateSupplier(t)
+
+	postImport(t, supplier, "catalog", "S/N;ITEM DESCRIPTION;UNIT;PRICE (N);QTY AVAILABLE\n1;Cement;bag;9,500;20").RequireSuccess(t)
+
+	require.Len(t, listCatalogItems(t, supplier), 1)
+}
+
 func TestCatalogImportNeedsASupplierProfile(t *testing.T) {
 	t.Parallel()
 	_, landlord := createLandlord(t)

@@ -33,6 +33,15 @@ func TestImportLetsAUnitToANamedTenantButNotToVacant(t *testing.T) {
 	require.Contains(t, statement, "Ada Obi RENT-")
 }
 
+func TestImportReadsAnOwnerOfSelfAsTheImporter(t *testing.T) {
+	t.Parallel()
+	_, landlord := createLandlord(t)
+
+	commitPortfolio(t, landlord, "Address;Owner;Unit\n5 Yaba;Self;Flat 1\n5 Yaba;Self;Flat 2").RequireSuccess(t)
+
+	require.Equal(t, api.PropertyRoleOwner, listProperties(t, landlord)[0].ViewerRole)
+}
+
 func TestImportSentTwiceAtOnceAddsAndInvitesOnce(t *testing.T) {
 	t.Parallel()
 	server, landlord := createLandlord(t)

@@ -63,6 +63,27 @@ func TestPreviewTakesTheCycleFromTheRentHeading(t *testing.T) {
 	require.Contains(t, result.Rows[0].Summary, "₦1,200,000.00 monthly")
 }
 
+func TestPreviewTakesTheCycleFromAHeadingThatNamesTheCurrency(t *testing.T) {
+	t.Parallel()
+	_, landlord := createLandlord(t)
+
+	result := previewPortfolio(t, landlord, editLeaseFile(";Rent;", ";Rent/annum in Naira;", "Yearly", ""))
+
+	require.Contains(t, result.Rows[0].Summary, "₦1,200,000.00 yearly")
+}
+
+func TestPreviewMakesNoLeaseForAVacantUnitWithRentOrDates(t *testing.T) {
+	t.Parallel()
+	_, landlord := createLandlord(t)
+
+	result := previewPortfolio(t, landlord, "Address;Unit;Tenant;Annual rent;Start;End\n"+
+		"5 Yaba;Flat 1;VACANT;500000\n"+
+		"5 Yaba;Flat 2;Vacant since May;500000;01/01/YYYY;31/12/YYYY")
+
+	require.True(t, result.CanImport)
+	require.Zero(t, result.LeaseCount)
+}
+
 func TestPreviewCountsInvitationsOnlyForCurrentTenantsWithAnEmail(t *testing.T) {
 	t.Parallel()
 	_, landlord := createLandlord(t)
