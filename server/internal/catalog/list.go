@@ -3,7 +3,6 @@ package catalog
 import (
 	"cmp"
 	"context"
-	"strings"
 
 	"github.com/google/uuid"
 	"github.com/samber/lo"
@@ -33,8 +32,8 @@ func (s *Service) ListItems(ctx context.Context, viewerID uuid.UUID, params api.
 		return api.CatalogItemPage{Items: []api.CatalogItem{}}, err
 	}
 	query := QueryItems(session, supplierID).Select("*, lower(name) AS lowercase_name")
-	for word := range strings.FieldsSeq(lo.FromPtr(params.Search)) {
-		query = query.Where("name ILIKE ?", database.BuildContainsPattern(word))
+	if params.Search != nil {
+		query = query.Where("remove_accents(name)"+database.ContainsWordsSQL, database.BindSearchWords(*params.Search))
 	}
 	rows, nextCursor, err := database.FindPage(query, database.NewPageRequest(params.Cursor, params.Limit), itemKeyset)
 	items := lo.Map(rows, func(row sortedItemRow, _ int) api.CatalogItem { return row.ToAPI(s.Signer) })

@@ -2,7 +2,6 @@ package database
 
 import (
 	"errors"
-	"strings"
 
 	"github.com/google/uuid"
 	"gorm.io/gorm"
@@ -52,11 +51,4 @@ func FindRow[Row any](query *gorm.DB) (row *Row, found bool, err error) {
 func InsertIfAbsent(tx *Session, row any) (inserted bool, err error) {
 	result := tx.Clauses(clause.OnConflict{Columns: []clause.Column{{Name: "id"}}, DoNothing: true}).Create(row)
 	return result.RowsAffected == 1, result.Error
-}
-
-var likeEscaper = strings.NewReplacer(`\`, `\\`, `%`, `\%`, `_`, `\_`)
-
-// BuildContainsPattern returns an ILIKE pattern that matches search as literal text.
-func BuildContainsPattern(search string) string {
-	return "%" + likeEscaper.Replace(strings.TrimSpace(search)) + "%"
 }

@@ -2,8 +2,6 @@ package lease
 
 import (
 	"context"
-	"database/sql"
-	"strings"
 
 	"github.com/google/uuid"
 	"github.com/samber/lo"
@@ -13,7 +11,7 @@ import (
 	"ulofix/server/internal/property"
 )
 
-const matchesUnitSQL = `(label ILIKE @pattern
+const matchesUnitSQL = `(remove_accents(label)` + database.ContainsWordsSQL + `
 	OR (SELECT bool_or(` + property.MatchesTenantSQL + `) FROM leases WHERE unit_id = units.id AND status <> 'ended'))`
 
 // ListUnits returns the units of propertyID by label, each with its current or else its next lease.
@@ -40,8 +38,8 @@ func (s *Service) ListUnits(ctx context.Context, userID, propertyID uuid.UUID, p
 func findUnitPage(session *database.Session, propertyID uuid.UUID, params api.ListUnitsParams) ([]property.Unit, *string, error) {
 	query := session.Where("property_id = ?", propertyID).
 		Where(lo.Ternary(lo.FromPtr(params.Archived), "archived_at IS NOT NULL", "archived_at IS NULL"))
-	if search := strings.TrimSpace(lo.FromPtr(params.Search)); search != "" {
-		query = query.Where(matchesUnitSQL, sql.Named("pattern", database.BuildContainsPattern(search)))
+	if params.Search != nil {
+		query = query.Where(matchesUnitSQL, database.BindSearchWords(*params.Search))
 	}
 	return database.FindPage(query, database.NewPageRequest(params.Cursor, params.Limit), database.Keyset[property.Unit, string]{
 		KeyColumn:   "label COLLATE natural_order",

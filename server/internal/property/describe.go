@@ -4,7 +4,6 @@ import (
 	"context"
 	"database/sql"
 	"slices"
-	"strings"
 
 	"github.com/google/uuid"
 	"github.com/samber/lo"
@@ -49,13 +48,12 @@ const propertyColumnsSQL = `properties.*, ` + ownerNameSQL + ` AS owner_name,
 	(SELECT CAST(sum(calculate_arrears(leases, @today)) AS bigint) FROM leases
 		WHERE property_id = properties.id AND unpaid_from <= @today) AS arrears_kobo`
 
-const matchesSearchSQL = `properties.name ILIKE @pattern OR address ILIKE @pattern OR area_name ILIKE @pattern
-	OR ` + ownerNameSQL + ` ILIKE @pattern
+const matchesSearchSQL = `remove_accents(concat_ws(' ', properties.name, address, area_name, ` + ownerNameSQL + `))` + database.ContainsWordsSQL + `
 	OR (SELECT bool_or(` + MatchesTenantSQL + `) FROM leases WHERE property_id = properties.id AND status <> 'ended')`
 
-// MatchesTenantSQL is true for a row of leases whose tenant's email or name matches @pattern.
-const MatchesTenantSQL = `(invite_email ILIKE @pattern OR offplatform_tenant_name ILIKE @pattern
-	OR (SELECT name FROM users WHERE id = tenant_user_id) ILIKE @pattern)`
+// MatchesTenantSQL is true for a row of leases whose tenant's email and name have the words of database.BindSearchWords.
+const MatchesTenantSQL = `remove_accents(concat_ws(' ', invite_email, offplatform_tenant_name,
+	(SELECT name FROM users WHERE id = tenant_user_id)))` + database.ContainsWordsSQL
 
 // selectRows does not authorize: a row that userID may not see has an empty Role.
 func selectRows(session *database.Session, userID uuid.UUID) *gorm.DB {
@@ -71,8 +69,8 @@ func selectMatching(session *database.Session, userID uuid.UUID, params api.List
 	if params.OrgID != nil {
 		query = query.Where("manager_org_id = ?", params.OrgID)
 	}
-	if search := strings.TrimSpace(lo.FromPtr(params.Search)); search != "" {
-		query = query.Where("("+matchesSearchSQL+")", sql.Named("pattern", database.BuildContainsPattern(search)))
+	if params.Search != nil {
+		query = query.Where("("+matchesSearchSQL+")", database.BindSearchWords(*params.Search))
 	}
 	return query
 }

@@ -30,6 +30,20 @@ func TestPropertySearchMatchesLiteralText(t *testing.T) {
 	require.Equal(t, propertyIDs[:1], actual)
 }
 
+func TestPropertySearchIgnoresToneMarksQuoteStyleAndWordOrder(t *testing.T) {
+	t.Parallel()
+	server := testserver.New(t)
+	owner := server.CreateUser(t, api.RoleLandlord)
+	server.CreateProperty(t, owner)
+	request := testserver.BuildPropertyRequest()
+	request.Name = new("Adébáyọ̀'s Court")
+	expected := testserver.DecodeBody[api.Property](t, owner.Post(t, "/properties", request))
+
+	for _, search := range []string{"adebayo", "ADÉBÁYỌ̀", "Adebayo’s", "court  adebayo"} {
+		require.Equal(t, []uuid.UUID{expected.ID}, listIDs(t, owner, "/properties?search="+url.QueryEscape(search)), search)
+	}
+}
+
 func TestPropertySearchStaysWithinCallersPortfolio(t *testing.T) {
 	t.Parallel()
 	fixture := createVacancy(t)
