@@ -36,7 +36,7 @@ func (s *Service) CreateItem(ctx context.Context, supplierID uuid.UUID, input ap
 	item := Item{
 		ID:         database.ResolveID(input.ID),
 		SupplierID: supplierID,
-		Name:       strings.TrimSpace(input.Name),
+		Name:       normalizeName(input.Name),
 		Unit:       NormalizeUnit(input.Unit),
 		PriceKobo:  input.PriceKobo,
 		Stock:      input.Stock,
@@ -93,7 +93,7 @@ func (s *Service) UpdateItem(ctx context.Context, supplierID, itemID uuid.UUID, 
 }
 
 func (i *Item) applyChanges(input api.UpdateCatalogItemRequest) {
-	i.Name = strings.TrimSpace(lo.FromPtrOr(input.Name, i.Name))
+	i.Name = normalizeName(lo.FromPtrOr(input.Name, i.Name))
 	i.Unit = NormalizeUnit(lo.FromPtrOr(input.Unit, i.Unit))
 	i.PriceKobo = lo.FromPtrOr(input.PriceKobo, i.PriceKobo)
 	i.Stock = lo.FromPtrOr(input.Stock, i.Stock)
@@ -124,3 +124,5 @@ func convertWriteError(err error, itemID uuid.UUID) error {
 	}
 	return fmt.Errorf("write catalog item %s: %w", itemID, err)
 }
+
+func normalizeName(name string) string { return strings.Join(strings.Fields(name), " ") }

@@ -9,7 +9,7 @@ import (
 
 // NormalizeEmail trims and lower-cases input. An invalid address is reported on field.
 func NormalizeEmail(field, input string) (string, error) {
-	email := strings.ToLower(strings.TrimSpace(input))
+	email := strings.ToLower(trimPastedText(input))
 	_, domain, _ := strings.Cut(email, "@")
 	parsed, err := mail.ParseAddress(email)
 	if err != nil || parsed.Address != email || !strings.Contains(domain, ".") {

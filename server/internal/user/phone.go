@@ -1,6 +1,7 @@
 package user
 
 import (
+	"regexp"
 	"strings"
 	"unicode"
 
@@ -11,9 +12,12 @@ import (
 
 const defaultPhoneRegion = "NG"
 
+// foreignExitCodePattern matches the 00 that is dialled abroad. The parser knows only Nigeria's own 009.
+var foreignExitCodePattern = regexp.MustCompile(`^00 ?([1-8])`)
+
 // NormalizePhone returns input in E.164. An invalid number is reported on field.
 func NormalizePhone(field, input string) (string, error) {
-	number, err := phonenumbers.Parse(input, defaultPhoneRegion)
+	number, err := phonenumbers.Parse(foreignExitCodePattern.ReplaceAllString(trimPastedText(input), "+$1"), defaultPhoneRegion)
 	// The parser maps letters to keypad digits, which would turn a mistyped "O" into a 6.
 	if err != nil || !phonenumbers.IsValidNumber(number) || strings.ContainsFunc(input, unicode.IsLetter) {
 		return "", apperror.NewInvalidField("invalid_phone", field,

@@ -108,9 +108,9 @@ func TestCreateItemRequiresSupplierProfile(t *testing.T) {
 func TestCreateItemRejectsSameNameAndUnit(t *testing.T) {
 	t.Parallel()
 	server := testserver.New(t)
-	supplier := createSupplierWithItems(t, server, "Cement")
+	supplier := createSupplierWithItems(t, server, "White cement")
 
-	response := supplier.Post(t, "/catalog-items", api.CreateCatalogItemRequest{Name: " CEMENT ", Unit: "Bag", PriceKobo: 100})
+	response := supplier.Post(t, "/catalog-items", api.CreateCatalogItemRequest{Name: " WHITE  CEMENT ", Unit: "Bag", PriceKobo: 100})
 
 	require.Equal(t, "You already have an item with this name and unit.", response.GetFieldError("name"))
 }

@@ -15,6 +15,16 @@ import (
 	"ulofix/server/tests/testserver"
 )
 
+func TestInvitationReachesEmailPastedWithInvisibleMarks(t *testing.T) {
+	t.Parallel()
+	fixture := createVacancy(t)
+	tenant := fixture.server.CreateUser(t, api.RoleClient)
+
+	fixture.inviteTenant(t, "\u200e"+tenant.Email+"\u200b")
+
+	require.Len(t, listIDs(t, tenant, "/invitations"), 1)
+}
+
 func TestInvitationWaitsForAccountThatSignsUpLater(t *testing.T) {
 	t.Parallel()
 	fixture := createVacancy(t)
