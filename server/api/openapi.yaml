@@ -3965,6 +3965,8 @@ components:
           viewer_side,
           quote_count,
           quotes,
+          escrow,
+          thread_id,
           timeline,
           advances,
           questions,
@@ -3996,8 +3998,8 @@ components:
         accepted_quote_id: { type: string, format: uuid }
         quote_count: { type: integer }
         quotes: { type: array, items: { $ref: '#/components/schemas/Quote' } }
-        escrow: { $ref: '#/components/schemas/Escrow' }
-        thread_id: { type: string, format: uuid }
+        escrow: { nullable: true, allOf: [$ref: '#/components/schemas/Escrow'] }
+        thread_id: { type: string, format: uuid, nullable: true }
         timeline: { type: array, items: { $ref: '#/components/schemas/JobEvent' } }
         advances: { type: array, items: { $ref: '#/components/schemas/Advance' } }
         advance_available_kobo: { $ref: '#/components/schemas/Kobo' }

@@ -3,15 +3,17 @@ package httpapi
 import (
 	"context"
 	"net/http"
-	"strings"
 	"time"
 
 	"github.com/gofiber/fiber/v3"
+	"github.com/gofiber/fiber/v3/extractors"
 	"github.com/google/uuid"
 )
 
 // requestTimeout ends a request's queries just before the app gives up at 15 s.
 const requestTimeout = 14 * time.Second
+
+var bearerExtractor = extractors.FromAuthHeader("Bearer")
 
 // caller is who sent the request. Only the id that the route's security scheme names is set.
 type caller struct {
@@ -39,7 +41,8 @@ func (h *Handler) serveOperation(c fiber.Ctx, target operation, next fiber.Handl
 }
 
 func (h *Handler) authenticateCaller(ctx context.Context, c fiber.Ctx, securityScheme string) (*caller, error) {
-	token := strings.TrimPrefix(c.Get(fiber.HeaderAuthorization), "Bearer ")
+	// A missing or malformed header leaves token empty, which no session has.
+	token, _ := bearerExtractor.Extract(c)
 	switch securityScheme {
 	case "":
 		return &caller{request: c}, nil

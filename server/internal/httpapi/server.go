@@ -46,7 +46,7 @@ func NewServer(handler *Handler, settings config.HTTP) (*fiber.App, error) {
 		server.Use(cors.New(cors.Config{AllowOrigins: settings.AllowedOrigins, MaxAge: int(time.Hour.Seconds())}))
 	}
 	limitAuthRequests(server, settings.AuthRequestsPerMinute)
-	server.Use(receiveBody)
+	server.Use(receiveBody, removeBlankParameters)
 
 	route.RegisterHandlersWithOptions(server, route.NewStrictHandler(handler, nil), route.FiberServerOptions{
 		HandlerMiddlewares: []route.HandlerMiddlewareFunc{func(c fiber.Ctx, next fiber.Handler) error {

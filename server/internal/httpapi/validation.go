@@ -16,6 +16,18 @@ const maxJSONBodyBytes = 256 << 10
 // nilUUIDText is a well-formed id that no record has.
 var nilUUIDText = uuid.Nil.String()
 
+// removeBlankParameters makes a query parameter with no value count as absent.
+func removeBlankParameters(c fiber.Ctx) error {
+	for name, value := range c.Queries() {
+		if value == "" {
+			uri := c.Request().URI()
+			uri.QueryArgs().Del(name)
+			uri.SetQueryString(uri.QueryArgs().String())
+		}
+	}
+	return c.Next()
+}
+
 func validateRequest(c fiber.Ctx, target operation) error {
 	for _, parameter := range target.parameters {
 		if err := validateParameter(c, parameter.Value); err != nil {

@@ -108,6 +108,15 @@ func TestHistoryPagesFromTheNewestMessage(t *testing.T) {
 	require.Equal(t, []int64{1}, getSequenceNumbers(secondPage))
 }
 
+func TestBlankAfterParameterCountsAsAbsent(t *testing.T) {
+	t.Parallel()
+	fixture := createChat(t)
+	fixture.Client.SendMessage(t, fixture.threadID, "Hello")
+	fixture.Client.SendMessage(t, fixture.threadID, "Are you there?")
+
+	require.Equal(t, []int64{2}, getSequenceNumbers(fixture.listMessages(t, "after=&limit=1")))
+}
+
 func TestCatchUpPagesFromTheOldestMissedMessage(t *testing.T) {
 	t.Parallel()
 	fixture := createChat(t)
