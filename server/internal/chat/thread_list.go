@@ -2,6 +2,7 @@ package chat
 
 import (
 	"context"
+	"database/sql"
 	"time"
 
 	"github.com/google/uuid"
@@ -38,18 +39,17 @@ const threadColumns = `
 	coalesce(suppliers.business_name, counterparts.name) AS counterpart_name,
 	messages.id AS last_message_id, messages.body AS last_body, messages.image_id AS last_image_id,
 	senders.id AS last_sender_id, senders.name AS last_sender_name,
-	(SELECT count(*) FROM (` + unreadMessagesSQL + `) AS unread_messages WHERE ` + hasNewMessagesSQL + `) AS unread_count`
+	(SELECT count(*) FROM (` + unreadMessagesSQL + `) AS unread_messages) AS unread_count`
 
 const threadJoins = `
-	JOIN users AS viewer ON viewer.id = ?
 	JOIN escrows ON escrows.id = threads.id
-	JOIN users AS counterparts ON counterparts.id = CASE viewer.id
-		WHEN threads.professional_id THEN coalesce(threads.buyer_id, threads.requester_id)
+	JOIN users AS counterparts ON counterparts.id = CASE threads.professional_id
+		WHEN @user_id THEN coalesce(threads.buyer_id, threads.requester_id)
 		ELSE threads.professional_id END
 	LEFT JOIN professional_profiles AS suppliers ON suppliers.user_id = threads.professional_id
-		AND suppliers.kind = 'supplier' AND escrows.ref_type = 'order' AND viewer.id <> threads.professional_id
+		AND suppliers.kind = 'supplier' AND escrows.ref_type = 'order' AND threads.professional_id <> @user_id
 	LEFT JOIN messages ON messages.thread_id = threads.id AND messages.sequence_number = threads.last_sequence_number
-	LEFT JOIN users AS senders ON senders.id = messages.sender_id` + readPositionJoin
+	LEFT JOIN users AS senders ON senders.id = messages.sender_id`
 
 var threadKeyset = database.Keyset[threadRow, time.Time]{
 	KeyColumn:   "threads.updated_at",
@@ -82,7 +82,8 @@ func (s *Service) GetThread(ctx context.Context, userID, threadID uuid.UUID) (ap
 }
 
 func selectThreads(session *database.Session, viewerID uuid.UUID) *gorm.DB {
-	return session.Table("threads").Select(threadColumns).Joins(threadJoins, viewerID)
+	viewer := sql.Named("user_id", viewerID)
+	return session.Table("threads").Select(threadColumns, viewer).Joins(threadJoins, viewer)
 }
 
 func (s *Service) describeThread(row threadRow) api.Thread {

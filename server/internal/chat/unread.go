@@ -16,27 +16,26 @@ import (
 // maxUnreadCount ends each count early, since a badge shows "99+" from here on.
 const maxUnreadCount = 100
 
-const readPositionJoin = `
-	LEFT JOIN thread_reads ON thread_reads.user_id = viewer.id AND thread_reads.thread_id = threads.id`
-
-const hasNewMessagesSQL = "threads.last_sequence_number > coalesce(thread_reads.sequence_number, 0)"
-
-// unreadMessagesSQL is a subquery for a statement that has threads, viewer and readPositionJoin.
+// unreadMessagesSQL is a subquery for a statement that has threads and @user_id. It looks up one
+// read position for each thread: as a join, PostgreSQL compares every thread with every position.
 const unreadMessagesSQL = `
-	SELECT FROM messages AS unread
-	WHERE unread.thread_id = threads.id AND unread.sender_id <> viewer.id
-		AND unread.sequence_number > coalesce(thread_reads.sequence_number, 0)`
+	SELECT FROM (
+		SELECT coalesce(max(sequence_number), 0) AS read_position FROM thread_reads
+		WHERE user_id = @user_id AND thread_id = threads.id
+		HAVING coalesce(max(sequence_number), 0) < threads.last_sequence_number
+	) AS outdated
+	JOIN messages AS unread ON unread.thread_id = threads.id AND unread.sequence_number > read_position
+	WHERE unread.sender_id <> @user_id`
 
-// memberThreadsSQL selects each thread of @user_id once.
-const memberThreadsSQL = "SELECT DISTINCT thread_id AS id, last_sequence_number FROM thread_members WHERE user_id = @user_id"
-
+// The latest threads come first, because they are the likeliest to end the count.
 var countUnreadSQL = `
 	SELECT (SELECT count(*) FROM (@notifications) AS counted) AS notification_count, count(*) AS message_count
 	FROM (
-		SELECT FROM (` + memberThreadsSQL + `) AS threads
-		JOIN users AS viewer ON viewer.id = @user_id` + readPositionJoin + `
+		SELECT FROM (
+			SELECT DISTINCT updated_at, thread_id AS id, last_sequence_number FROM thread_members
+			WHERE user_id = @user_id ORDER BY updated_at DESC
+		) AS threads
 		CROSS JOIN LATERAL (` + unreadMessagesSQL + `) AS unread_messages
-		WHERE ` + hasNewMessagesSQL + `
 		LIMIT ` + strconv.Itoa(maxUnreadCount) + `
 	) AS counted`
 
