@@ -100,7 +100,7 @@ func createServer(address devdatabase.Address, usesBankTransfer bool) (*devserve
 		return nil, err
 	}
 	return devserver.New(devserver.Options{
-		Database:         config.Database{URL: address.String(), MaxConnections: maxDatabaseConnections},
+		Database:         config.Database{URL: address.String(), MaxConnections: maxDatabaseConnections, ShouldReusePlans: true},
 		RedisURL:         devdatabase.GetRedisURL(),
 		RedisNamespace:   address.GetName(),
 		Port:             port,
