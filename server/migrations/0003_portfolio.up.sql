@@ -72,6 +72,15 @@ UNION ALL
     JOIN properties ON properties.id = property_id AND properties.manager_org_id = org_id
     WHERE user_id IS DISTINCT FROM properties.owner_user_id;
 
+-- Selects one row of property_access. A statement that names the view opens all its tables even
+-- for a job with no property, and STRICT skips this function for one.
+CREATE FUNCTION find_property_access(target_user_id uuid, target_property_id uuid) RETURNS SETOF property_access
+LANGUAGE plpgsql STABLE STRICT ROWS 1 AS $$
+BEGIN
+    RETURN QUERY SELECT * FROM property_access WHERE user_id = target_user_id AND property_id = target_property_id LIMIT 1;
+END
+$$;
+
 CREATE TABLE units (
     id uuid PRIMARY KEY,
     property_id uuid NOT NULL REFERENCES properties,
@@ -108,9 +117,12 @@ $$;
 
 -- Returns NULL when the lease has no period of that zero-based index.
 CREATE FUNCTION find_rent_due_date(start_date date, end_date date, rent_cycle text, period_index bigint) RETURNS date
-LANGUAGE sql IMMUTABLE PARALLEL SAFE
-RETURN CASE WHEN period_index < count_rent_periods(start_date, end_date, rent_cycle, end_date)
-    THEN add_rent_periods(start_date, rent_cycle, period_index::integer) END;
+LANGUAGE plpgsql IMMUTABLE PARALLEL SAFE COST 10 AS $$
+BEGIN
+    RETURN CASE WHEN period_index < public.count_rent_periods(start_date, end_date, rent_cycle, end_date)
+        THEN public.add_rent_periods(start_date, rent_cycle, period_index::integer) END;
+END
+$$;
 
 CREATE FUNCTION find_next_rent_due_date(start_date date, end_date date, rent_cycle text, after_date date) RETURNS date
 LANGUAGE sql IMMUTABLE PARALLEL SAFE

@@ -68,6 +68,6 @@ func GetSentInvitation(session *database.Session, userID, invitationID uuid.UUID
 // selectSent gives a tenant's invitation to whoever has access to the property now, and any other to its inviter.
 func selectSent(session *database.Session, userID, invitationID uuid.UUID) *gorm.DB {
 	return session.Where("id = ?", invitationID).Where(`CASE kind
-		WHEN 'tenant' THEN EXISTS (SELECT FROM property_access WHERE user_id = ? AND property_id = property_ids[1])
+		WHEN 'tenant' THEN EXISTS (SELECT FROM find_property_access(?, property_ids[1]))
 		ELSE inviter_id = ? END`, userID, userID)
 }

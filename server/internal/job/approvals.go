@@ -40,7 +40,7 @@ const approverOffersSQL = `
 		AND CASE approval_state
 			WHEN 'awaiting_owner' THEN owner_user_id = @user_id
 			WHEN 'awaiting_approver' THEN (
-				SELECT is_approver FROM property_access WHERE property_id = jobs.property_id AND user_id = payer_id
+				SELECT is_approver FROM find_property_access(payer_id, jobs.property_id)
 			) IS NOT TRUE
 			ELSE false END AS is_in_inbox
 	FROM (` + sentOffersSQL + `) AS sent`

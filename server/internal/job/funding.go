@@ -39,7 +39,7 @@ const selectFundingSQL = `
 		changes.change_order_count, changes.has_open_change_order, advance_totals.*,
 		(SELECT count(*) FROM visits WHERE job_id = jobs.id) AS visit_count,
 		escrows.payer_id IS NOT DISTINCT FROM jobs.occupant_id OR EXISTS (
-			SELECT FROM property_access WHERE property_id = jobs.property_id AND user_id = escrows.payer_id
+			SELECT FROM find_property_access(escrows.payer_id, jobs.property_id)
 		) AS payer_has_access,
 		EXISTS (SELECT FROM thread_members WHERE thread_id = @escrow_id AND user_id = @user_id) AS is_thread_member,
 		ARRAY(SELECT reviewer_side FROM reviews WHERE escrow_id = escrows.id) AS rated_sides

@@ -55,9 +55,7 @@ const selectViewSQL = `
 	FROM jobs
 	JOIN users AS requester ON requester.id = jobs.requester_id
 	LEFT JOIN properties ON properties.id = jobs.property_id
-	LEFT JOIN LATERAL (
-		SELECT is_approver FROM property_access WHERE property_id = jobs.property_id AND user_id = @user_id LIMIT 1
-	) AS access ON jobs.artisan_id IS DISTINCT FROM @user_id
+	LEFT JOIN find_property_access(@user_id, jobs.property_id) AS access ON jobs.artisan_id IS DISTINCT FROM @user_id
 	LEFT JOIN checkouts ON checkouts.parent_id = jobs.id AND ` + isPayableCheckoutSQL + `
 	CROSS JOIN LATERAL (
 		SELECT count(*) AS question_count, count(*) - count(answered_at) AS unanswered_question_count

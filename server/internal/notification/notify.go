@@ -31,7 +31,7 @@ type Content struct {
 const insertNotificationsSQL = `
 	INSERT INTO notifications (id, user_id, kind, title, body, link, property_id, push_due_at, created_at)
 	SELECT recipient.notification_id, recipient.user_id, @kind, @title, @body, @link,
-		(SELECT property_id FROM property_access WHERE user_id = recipient.user_id AND property_id = @property_id),
+		(SELECT property_id FROM find_property_access(recipient.user_id, @property_id)),
 		@push_due_at, @now
 	FROM unnest(CAST(@ids AS uuid[]), CAST(@user_ids AS uuid[])) AS recipient (notification_id, user_id)`
 

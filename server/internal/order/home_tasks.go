@@ -17,7 +17,7 @@ const (
 	ratingPromptDays = 14
 
 	// The two conditions mirror canConfirm and canDispute of orderAccess.
-	isApproverCondition = "orders.property_id IN (SELECT property_id FROM property_access WHERE user_id = @user_id AND is_approver)"
+	isApproverCondition = "EXISTS (SELECT FROM find_property_access(@user_id, orders.property_id) WHERE is_approver)"
 	canConfirmCondition = "CASE WHEN is_paid_by_approver THEN " + isApproverCondition + " ELSE orders.buyer_id = @user_id END"
 	canDisputeCondition = "(orders.buyer_id = @user_id OR " + isApproverCondition +
 		" OR EXISTS (SELECT FROM jobs WHERE jobs.id = orders.job_id AND @user_id IN (requester_id, occupant_id)))"

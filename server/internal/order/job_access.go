@@ -26,7 +26,7 @@ const jobAccessSQL = `
 		coalesce(property_access.is_approver, false) AS is_approver,
 		coalesce(jobs.artisan_id = @user_id, false) AS is_artisan
 	FROM jobs
-	LEFT JOIN property_access ON property_access.property_id = jobs.property_id AND property_access.user_id = @user_id
+	LEFT JOIN find_property_access(@user_id, jobs.property_id) AS property_access ON true
 	WHERE jobs.id = @job_id`
 
 // getJobAccess returns the part of userID in jobID. A nil jobID gives no access.
