@@ -22,6 +22,8 @@ function createPhoneProject(platform) {
 }
 
 module.exports = {
+  // Jest's default leaves one core idle, which on a two-core machine doubles the run time.
+  maxWorkers: '100%',
   projects: [
     createPhoneProject('android'),
     createPhoneProject('ios'),
