@@ -1,5 +1,5 @@
 import { useNavigation, useNavigationState, useRoute } from '@react-navigation/native';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useUnreadCounts } from '../api/unreadCounts';
@@ -45,12 +45,19 @@ export function StackHeader({ title, subtitle, right }) {
   const navigation = useNavigation();
   const route = useRoute();
   const hasPreviousRoute = useNavigationState(state => state.routes[0].key !== route.key);
+  // At a large font size the action beside the title grows too, and one line is too short.
+  const titleLineCount = useWindowDimensions().fontScale > 1 ? 2 : 1;
   const backButton = hasPreviousRoute && (
     <IconButton icon="arrow-left" label="Back" onPress={navigation.goBack} style={styles.back} />
   );
   return (
     <HeaderBar left={backButton} right={right}>
-      <AppText role="heading" variant="heading" {...HEADER_TEXT_PROPS}>
+      <AppText
+        role="heading"
+        variant="heading"
+        {...HEADER_TEXT_PROPS}
+        numberOfLines={titleLineCount}
+      >
         {title}
       </AppText>
       {Boolean(subtitle) && (

@@ -4,7 +4,7 @@ import {
   useNotifications,
 } from '../../api/notifications';
 import { useUnreadCounts } from '../../api/unreadCounts';
-import { Button, PagedList, Screen, useToast } from '../../components';
+import { IconButton, PagedList, Screen, useToast } from '../../components';
 import { useOpenLink } from '../../hooks/useOpenLink';
 import { NotificationCard } from './NotificationCard';
 
@@ -30,12 +30,12 @@ export function NotificationsScreen() {
     openLink(notification.link);
   }
 
+  // An icon keeps its width at large font sizes, where this label would truncate the title.
   const markAllButton = unreadCounts?.notification_count > 0 && (
-    <Button
+    <IconButton
+      icon="check-all"
       label="Mark all read"
-      variant="text"
-      isCompact
-      isPending={markAllRead.isPending}
+      isDisabled={markAllRead.isPending}
       onPress={() => markAllRead.mutate(undefined, { onError: toast.showError })}
     />
   );

@@ -51,6 +51,19 @@ test('marks every notification read', async () => {
   );
 });
 
+test('has no action label in the header, which would truncate an enlarged title', async () => {
+  await renderScreen(NotificationsScreen, {
+    responses: {
+      'GET /me/unread-counts': { notification_count: 1, message_count: 0 },
+      'GET /notifications': buildPage([notification]),
+    },
+  });
+
+  expect(await screen.findByRole('button', { name: 'Mark all read' })).not.toHaveTextContent(
+    /read/,
+  );
+});
+
 test('shows a new notification without a refresh', async () => {
   const { server } = await renderScreen(NotificationsScreen, {
     responses: { 'GET /notifications': buildPage([]) },
