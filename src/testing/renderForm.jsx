@@ -15,6 +15,7 @@ export async function renderForm(fields, options) {
       <FormScreen
         form={form}
         autosaveKey={autosaveKey}
+        draftListing={{ label: 'Test form' }}
         submitLabel="Save"
         onSubmit={(values, { draftId }) =>
           mutation.mutateAsync(autosaveKey ? { id: draftId, ...values } : values)

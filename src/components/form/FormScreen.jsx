@@ -14,6 +14,7 @@ import { useUnsavedChangesGuard } from './useUnsavedChangesGuard';
  * It takes the options of `useFormSubmit`, and guards unsaved input unless `isGuarded` is false.
  * With `autosaveKey` the input, which must be JSON, is instead kept on the phone until it is sent,
  * and `onSubmit` also receives `{ draftId }`: the `id` for a create that the server could duplicate.
+ * `draftListing` is then required: the `DraftListing` under which the Drafts screen shows the input.
  */
 export function FormScreen({
   form,
@@ -26,6 +27,7 @@ export function FormScreen({
   getConfirmation,
   fieldNames,
   autosaveKey,
+  draftListing,
   restoreValues,
   isGuarded = !autosaveKey,
   footer,
@@ -35,11 +37,11 @@ export function FormScreen({
   const scrollRef = useRef(null);
   const { isDirty } = useFormState({ control: form.control });
   const markSaved = useUnsavedChangesGuard(isGuarded && isDirty);
-  const { draftId, isRestored, markSent, discardDraft } = useAutosave(
-    form,
-    autosaveKey,
+  const { draftId, isRestored, markSent, discardDraft } = useAutosave(form, {
+    key: autosaveKey,
+    listing: draftListing,
     restoreValues,
-  );
+  });
   const submission = useFormSubmit(form, {
     onSubmit: values => onSubmit(values, { draftId }),
     getConfirmation,

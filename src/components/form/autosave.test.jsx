@@ -77,7 +77,7 @@ test('says that the input is kept when the user leaves', async () => {
 
   await pressButton('Back');
 
-  expect(await screen.findByText('Saved on this phone. It has not been sent.')).toBeOnTheScreen();
+  expect(await screen.findByText('Saved in Drafts. It has not been sent.')).toBeOnTheScreen();
 });
 
 test('offers a retry for an upload that a restart interrupted', async () => {

@@ -1,4 +1,4 @@
-import { useNavigation } from '@react-navigation/native';
+import { useNavigation, useRoute } from '@react-navigation/native';
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
 
 import { useUserStorage } from '../../auth/SessionContext';
@@ -8,10 +8,12 @@ import { useToast } from '../overlay/ToastProvider';
 
 /**
  * Restores the values saved under `key`, then saves each change. Without `key` it does nothing.
+ * `listing` is how the Drafts screen shows the draft. Its `route` defaults to the current route.
  * `restoreValues` can bring the saved values up to date before the form gets them.
  * `draftId` is restored with the values, so sending them again after a restart is a replay.
  */
-export function useAutosave(form, key, restoreValues = values => values) {
+export function useAutosave(form, { key, listing, restoreValues = values => values }) {
+  const { name, params } = useRoute();
   const storage = useUserStorage();
   const [draft, setDraft] = useState(
     () => (key && findFormDraft(storage, key)) ?? { id: createId() },
@@ -23,6 +25,14 @@ export function useAutosave(form, key, restoreValues = values => values) {
   const restoreForm = useEffectEvent(values =>
     form.reset(restoreValues(values), { keepDefaultValues: true }),
   );
+  const saveValues = useEffectEvent(values =>
+    saveFormDraft(storage, {
+      key,
+      id: draft.id,
+      values,
+      listing: { route: { name, params }, ...listing },
+    }),
+  );
 
   useEffect(() => {
     if (!key) {
@@ -31,14 +41,13 @@ export function useAutosave(form, key, restoreValues = values => values) {
     if (draft.values) {
       restoreForm(draft.values);
     }
-    const defaultJson = JSON.stringify(form.formState.defaultValues);
     return form.subscribe({
       formState: { values: true },
-      callback: ({ values }) => {
-        if (isSentRef.current || JSON.stringify(values) === defaultJson) {
+      callback: ({ values, defaultValues }) => {
+        if (isSentRef.current || JSON.stringify(values) === JSON.stringify(defaultValues)) {
           removeFormDraft(storage, key);
         } else {
-          saveFormDraft(storage, { key, id: draft.id, values });
+          saveValues(values);
         }
       },
     });
@@ -66,7 +75,7 @@ function useUnsentReminder(storage, key) {
     () =>
       navigation.addListener('beforeRemove', () => {
         if (key && findFormDraft(storage, key)) {
-          toast.showInfo('Saved on this phone. It has not been sent.');
+          toast.showInfo('Saved in Drafts. It has not been sent.');
         }
       }),
     [navigation, storage, key, toast],

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { useCreateDisputeStatement } from '../../api/disputes';
+import { useCreateDisputeStatement, useDispute } from '../../api/disputes';
 import { FormScreen, TextField, useZodForm } from '../../components';
 import { EvidenceField, evidenceSchema, statementTextSchema } from './EvidenceField';
 
@@ -8,13 +8,16 @@ const schema = z.object({ text: statementTextSchema, evidence_ids: evidenceSchem
 
 export function DisputeResponseScreen({ route, navigation }) {
   const { disputeId } = route.params;
+  const escrowTitle = useDispute(disputeId).data?.escrow.title;
   const createStatement = useCreateDisputeStatement(disputeId);
   const form = useZodForm(schema, { text: '', evidence_ids: [] });
 
   return (
     <FormScreen
+      subtitle={escrowTitle}
       form={form}
       autosaveKey={`disputeResponse:${disputeId}`}
+      draftListing={{ label: 'Dispute response', subject: escrowTitle }}
       submitLabel="Send response"
       onSubmit={(values, { draftId }) => createStatement.mutateAsync({ id: draftId, ...values })}
       successMessage="Response sent."

@@ -22,6 +22,7 @@ function DisputeForm({ escrow }) {
     <FormScreen
       form={form}
       autosaveKey={`dispute:${escrow.id}`}
+      draftListing={{ label: 'Dispute', subject: escrow.title }}
       subtitle={escrow.title}
       onSuccess={dispute => navigation.replace('DisputeDetail', { disputeId: dispute.id })}
       {...submitProps}

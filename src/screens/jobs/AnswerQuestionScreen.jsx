@@ -18,6 +18,7 @@ export function AnswerQuestionScreen({ route, navigation }) {
     <FormScreen
       form={form}
       autosaveKey={`answer:${questionId}`}
+      draftListing={{ label: 'Answer to a question', subject: question?.text }}
       submitLabel="Send answer"
       successMessage="Your answer was sent."
       onSubmit={answerQuestion.mutateAsync}

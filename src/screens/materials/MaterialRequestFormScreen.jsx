@@ -15,6 +15,7 @@ export function MaterialRequestFormScreen({ navigation, route }) {
     <FormScreen
       form={form}
       autosaveKey={autosaveKey}
+      draftListing={{ label: 'Materials request', subject: invitedSupplier?.name }}
       fieldNames={{ address: 'location', lat: 'location', lng: 'location' }}
       submitLabel="Ask for quotes"
       successMessage="Request sent to suppliers."

@@ -51,6 +51,8 @@ export function ServiceAreaForm({ kind, ...screenProps }) {
       form={form}
       // Opening the camera for the ID photo is when a phone with little memory kills the app.
       autosaveKey={profile ? undefined : `newProfile:${kind}`}
+      // Profile setup also shows this form, and its route is gone once setup ends.
+      draftListing={{ label: copy.profileTitle, route: { name: 'ServiceArea', params: { kind } } }}
       submitLabel={profile ? 'Save' : 'Send for verification'}
       onSubmit={({ location: { lat, lng }, ...values }) =>
         saveProfile.mutateAsync({ ...values, lat, lng })

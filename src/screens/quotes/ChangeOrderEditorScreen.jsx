@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { useCreateChangeOrder } from '../../api/jobs';
+import { useCreateChangeOrder, useJob } from '../../api/jobs';
 import { FormScreen, Notice, PhotoField, Section, TextField, useZodForm } from '../../components';
 import { useStableId } from '../../hooks/useStableId';
 import { createPhotoIdsSchema, createTextSchema } from '../../utils/schemas';
@@ -18,13 +18,16 @@ const schema = z.object({
 
 export function ChangeOrderEditorScreen({ route, navigation }) {
   const { jobId } = route.params;
+  const { data: job } = useJob(jobId);
   const id = useStableId();
   const createChangeOrder = useCreateChangeOrder(jobId);
   const form = useZodForm(schema, { reason: '', photo_id: [], items: [createEmptyLine('labour')] });
   return (
     <FormScreen
+      subtitle={job?.title}
       form={form}
       autosaveKey={`changeOrder:${jobId}`}
+      draftListing={{ label: 'Change order', subject: job?.title }}
       submitLabel="Send change order"
       successMessage="Your change order was sent."
       onSubmit={values => createChangeOrder.mutateAsync({ id, ...values })}

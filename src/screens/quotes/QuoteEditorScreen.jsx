@@ -31,6 +31,7 @@ function QuoteForm({ job }) {
       subtitle={job.title}
       form={form}
       autosaveKey={`quote:${job.id}`}
+      draftListing={{ label: 'Quote', subject: job.title }}
       submitLabel="Send quote"
       successMessage="Your quote was sent."
       onSubmit={values => createQuote.mutateAsync({ id, ...values })}

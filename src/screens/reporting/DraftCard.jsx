@@ -1,23 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 
-import {
-  AppText,
-  Button,
-  Card,
-  Column,
-  DISCARD_DRAFT_CONFIRMATION,
-  IconButton,
-  Row,
-  StatusPill,
-  Thumbnail,
-  useConfirmation,
-} from '../../components';
+import { Button, Card, Row, Thumbnail } from '../../components';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { useDraftServices } from '../../offline/DraftsContext';
 import { usePlatform } from '../../platform/PlatformContext';
-import { formatRelativeTime } from '../../utils/dates';
 import { formatCount, joinParts } from '../../utils/text';
 import { describeDraftStatus } from './describeDraft';
+import { DiscardDraftButton } from './DiscardDraftButton';
+import { DraftSummary } from './DraftSummary';
 
 const KINDS = {
   report: { label: 'Issue report', routeName: 'ReportIssue' },
@@ -27,32 +17,18 @@ const KINDS = {
 export function DraftCard({ draft }) {
   const { photoStore } = usePlatform();
   const isOnline = useIsOnline();
-  const { message, ...pillProps } = describeDraftStatus(draft, isOnline);
   const { label } = KINDS[draft.kind];
   const [firstPhoto] = draft.photos;
 
   return (
     <Card>
-      <Row gap="md">
-        <Thumbnail uri={firstPhoto && photoStore.getPhotoUri(firstPhoto.fileName)} />
-        <Column gap="none" isFlexible>
-          <AppText variant="bodyStrong" numberOfLines={2}>
-            {draft.values.title.trim() || 'Untitled'}
-          </AppText>
-          <AppText variant="caption">
-            {joinParts(label, firstPhoto && formatCount(draft.photos.length, 'photo'))}
-          </AppText>
-        </Column>
-      </Row>
-      <Column gap="sm" aria-live="polite">
-        <Row justify="space-between">
-          <StatusPill {...pillProps} />
-          <AppText variant="caption">{formatRelativeTime(draft.savedAt)}</AppText>
-        </Row>
-        <AppText variant="caption" color={draft.status === 'refused' ? 'danger' : 'text'}>
-          {message}
-        </AppText>
-      </Column>
+      <DraftSummary
+        thumbnail={<Thumbnail uri={firstPhoto && photoStore.getPhotoUri(firstPhoto.fileName)} />}
+        title={draft.values.title.trim() || 'Untitled'}
+        caption={joinParts(label, firstPhoto && formatCount(draft.photos.length, 'photo'))}
+        status={describeDraftStatus(draft, isOnline)}
+        savedAt={draft.savedAt}
+      />
       <DraftActions draft={draft} />
     </Card>
   );
@@ -61,7 +37,6 @@ export function DraftCard({ draft }) {
 function DraftActions({ draft }) {
   const isOnline = useIsOnline();
   const navigation = useNavigation();
-  const confirm = useConfirmation();
   const { store, queue } = useDraftServices();
   // The user edited a draft whose earlier version had reached the server without an answer.
   const isAlreadySent = draft.error?.code === 'id_conflict';
@@ -71,8 +46,6 @@ function DraftActions({ draft }) {
   const openForm = () =>
     navigation.navigate(KINDS[draft.kind].routeName, { draftId: draft.id, jobId: draft.parentId });
   const openJob = () => navigation.navigate('JobDetail', { jobId: draft.parentId ?? draft.id });
-  const confirmDiscard = () =>
-    confirm({ ...DISCARD_DRAFT_CONFIRMATION, onConfirm: () => store.removeDraft(draft.id) });
 
   return (
     <Row>
@@ -93,13 +66,7 @@ function DraftActions({ draft }) {
         isDisabled={Boolean(draft.isSending)}
         onPress={openForm}
       />
-      <IconButton
-        icon="trash-can-outline"
-        label="Discard"
-        variant="plain"
-        color="danger"
-        onPress={confirmDiscard}
-      />
+      <DiscardDraftButton onDiscard={() => store.removeDraft(draft.id)} />
     </Row>
   );
 }

@@ -3,10 +3,13 @@ import { useEffect, useState } from 'react';
 import { EmptyState, ListRow, RowGroup, Screen } from '../../components';
 import { useDraftServices, useJobDrafts } from '../../offline/DraftsContext';
 import { DraftCard } from './DraftCard';
+import { FormDraftCard } from './FormDraftCard';
+import { useFormDrafts } from './useFormDrafts';
 
 export function DraftsScreen({ navigation }) {
   const drafts = useJobDrafts();
   const sentDrafts = useSentDrafts();
+  const { formDrafts, discardFormDraft } = useFormDrafts();
 
   return (
     <Screen>
@@ -29,12 +32,19 @@ export function DraftsScreen({ navigation }) {
       {drafts.map(draft => (
         <DraftCard key={draft.id} draft={draft} />
       ))}
-      {drafts.length + sentDrafts.length === 0 && (
+      {formDrafts.map(draft => (
+        <FormDraftCard
+          key={draft.key}
+          draft={draft}
+          onDiscard={() => discardFormDraft(draft.key)}
+        />
+      ))}
+      {drafts.length + formDrafts.length + sentDrafts.length === 0 && (
         <EmptyState
           icon="cloud-check-outline"
           tone="success"
           title="Nothing waiting to send"
-          message="Reports and progress updates that you make offline wait here until you are back online."
+          message="Forms that you have not finished wait here. So do reports and progress updates that you make offline."
           actionLabel="Report issue"
           onAction={() => navigation.navigate('ReportIssue')}
         />

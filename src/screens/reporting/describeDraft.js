@@ -1,12 +1,14 @@
+export const UNFINISHED_STATUS = {
+  label: 'Unfinished',
+  tone: 'neutral',
+  icon: 'pencil-outline',
+  message: 'Finish it to send it.',
+};
+
 /** Returns the `StatusPill` props of a draft, with a `message` that says what happens next. */
 export function describeDraftStatus(draft, isOnline) {
   if (draft.status === 'editing') {
-    return {
-      label: 'Unfinished',
-      tone: 'neutral',
-      icon: 'pencil-outline',
-      message: 'Finish it to send it.',
-    };
+    return UNFINISHED_STATUS;
   }
   if (draft.status === 'refused') {
     return {
