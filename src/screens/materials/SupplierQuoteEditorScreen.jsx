@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
 
 import { useCatalogSuggestions } from '../../api/catalog';
@@ -14,7 +13,6 @@ import {
   IntegerField,
   QueryGate,
   Section,
-  useZodForm,
 } from '../../components';
 import { addToDate, getToday } from '../../utils/dates';
 import { formatJobLocation } from '../jobs/formatJobLocation';
@@ -23,24 +21,20 @@ import { QuoteLineEditor } from './QuoteLineEditor';
 import { calculateQuoteTotal } from './quotePricing';
 import {
   buildFieldNames,
-  buildQuoteValues,
   listQuotedIndexes,
   MAX_VALIDITY_DAYS,
-  quoteSchema,
   refreshQuoteValues,
 } from './supplierQuoteForm';
+import { useSupplierQuoteForm } from './useSupplierQuoteForm';
 
 export function SupplierQuoteEditorScreen({ route }) {
   const requestQuery = useMaterialRequest(route.params.requestId);
   const suggestionsQuery = useCatalogSuggestions(route.params.requestId);
-  const [openedAt] = useState(Date.now);
-  // A form that began from cached prices begins again from current ones. Autosave keeps any edits.
-  const formKey = suggestionsQuery.dataUpdatedAt >= openedAt ? 'current' : 'cached';
   return (
     <QueryGate query={refetchTogether(requestQuery, suggestionsQuery)}>
       {request => (
         <QueryGate query={suggestionsQuery}>
-          {({ items }) => <QuoteForm key={formKey} request={request} suggestions={items} />}
+          {({ items }) => <QuoteForm request={request} suggestions={items} />}
         </QueryGate>
       )}
     </QueryGate>
@@ -50,7 +44,7 @@ export function SupplierQuoteEditorScreen({ route }) {
 function QuoteForm({ request, suggestions }) {
   const navigation = useNavigation();
   const sendQuote = useSendSupplierQuote(request.id);
-  const form = useZodForm(quoteSchema, buildQuoteValues(request, suggestions));
+  const form = useSupplierQuoteForm(request, suggestions);
   const quotedIndexes = useWatch({
     control: form.control,
     name: 'lines',
@@ -63,6 +57,7 @@ function QuoteForm({ request, suggestions }) {
     <FormScreen
       form={form}
       autosaveKey={`supplierQuote:${request.id}`}
+      draftListing={{ label: 'Materials quote', subject: request.title }}
       restoreValues={values => refreshQuoteValues(values, suggestions)}
       fieldNames={buildFieldNames(quotedIndexes)}
       subtitle={formatJobLocation(request)}

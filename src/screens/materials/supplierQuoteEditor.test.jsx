@@ -11,12 +11,19 @@ import {
 import { SupplierQuoteEditorScreen } from './SupplierQuoteEditorScreen';
 
 const SEND_ROUTE = 'POST /material-requests/request-1/quotes';
+const SUGGESTIONS_ROUTE = 'GET /material-requests/request-1/suggestions';
 const CEMENT_LINE = {
   request_item_index: 0,
   catalog_item_id: 'item-1',
   qty: 5,
   unit_kobo: 950_000,
 };
+
+function buildSuggestions(itemsByLine) {
+  return buildPage(
+    itemsByLine.map((catalog_items, request_item_index) => ({ request_item_index, catalog_items })),
+  );
+}
 
 /** The request is for 5 bags of cement and 2 of plaster. `suggestions` has the items for each. */
 function renderEditor({
@@ -36,12 +43,7 @@ function renderEditor({
         items,
         quotes,
       }),
-      'GET /material-requests/request-1/suggestions': buildPage(
-        suggestions.map((catalog_items, request_item_index) => ({
-          request_item_index,
-          catalog_items,
-        })),
-      ),
+      [SUGGESTIONS_ROUTE]: buildSuggestions(suggestions),
       'GET /catalog-items': buildPage([]),
       [SEND_ROUTE]: buildSupplierQuote(),
       ...responses,
@@ -172,12 +174,63 @@ test('a revision starts from the withdrawn quote', async () => {
   });
 });
 
-describe('after a restart', () => {
-  function waitForCachedSuggestions(storage) {
-    const readAllValues = () => storage.listKeys().map(key => storage.getString(key));
-    return waitFor(() => expect(readAllValues().join()).toContain('catalog_items'));
+function waitForCachedSuggestions(storage) {
+  const readAllValues = () => storage.listKeys().map(key => storage.getString(key));
+  return waitFor(() => expect(readAllValues().join()).toContain('catalog_items'));
+}
+
+describe('when current prices replace cached ones', () => {
+  /** Returns a function that answers the refetch: cement is now ₦9,900, with 77 bags in stock. */
+  async function renderCachedEditor() {
+    const { platform } = await renderEditor();
+    await waitForCachedSuggestions(platform.storage);
+    await screen.unmountAsync();
+    let resolveResponse;
+    const response = new Promise(resolve => {
+      resolveResponse = resolve;
+    });
+    await renderEditor({ platform, responses: { [SUGGESTIONS_ROUTE]: () => response } });
+    await screen.findByLabelText('Price of Cement');
+
+    return async function receiveCurrentPrices() {
+      resolveResponse(
+        buildSuggestions([[buildCatalogItem({ price_kobo: 990_000, stock: 77 })], []]),
+      );
+      await screen.findByText('77 bags in stock');
+    };
   }
 
+  test('does not remount the field that is being typed in', async () => {
+    const receiveCurrentPrices = await renderCachedEditor();
+    await fillField('Delivery fee', '25');
+    const input = screen.getByLabelText('Delivery fee');
+
+    await receiveCurrentPrices();
+
+    expect(input).toBeOnTheScreen();
+    expect(input).toHaveDisplayValue('25');
+  });
+
+  test('updates a price that the supplier has not changed', async () => {
+    const receiveCurrentPrices = await renderCachedEditor();
+    await fillField('Delivery fee', '25');
+
+    await receiveCurrentPrices();
+
+    expect(screen.getByLabelText('Price of Cement')).toHaveDisplayValue('9,900');
+  });
+
+  test('saves no draft of an untouched form', async () => {
+    const receiveCurrentPrices = await renderCachedEditor();
+    await receiveCurrentPrices();
+
+    await pressButton('Back');
+
+    expect(screen.queryByText(/It has not been sent/)).toBeNull();
+  });
+});
+
+describe('after a restart', () => {
   async function restartEditedQuote(options) {
     const { platform } = await renderEditor();
     await fillField('Price of Cement', '9,100');

@@ -64,15 +64,23 @@ function getDefaultValidity() {
   return addToDate(getToday(), { days: DEFAULT_VALIDITY_DAYS });
 }
 
-/** Gives a saved draft the current stock of the suggested items, and a date that has not passed. */
+/** Gives edited `values` the current suggested items, and a date that has not passed. */
 export function refreshQuoteValues(values, suggestions) {
   const currentItems = suggestions.flatMap(suggestion => suggestion.catalog_items);
-  const lines = values.lines.map(line => ({
-    ...line,
-    catalogItem: currentItems.find(({ id }) => id === line.catalogItem?.id) ?? line.catalogItem,
-  }));
+  const lines = values.lines.map(line => refreshLine(line, currentItems));
   const hasExpired = values.valid_until < getToday();
   return { ...values, lines, valid_until: hasExpired ? getDefaultValidity() : values.valid_until };
+}
+
+/** A price that the supplier has not changed follows the catalogue. */
+function refreshLine(line, currentItems) {
+  const catalogItem = currentItems.find(({ id }) => id === line.catalogItem?.id);
+  if (!catalogItem) {
+    return line;
+  }
+  const hasCatalogPrice = line.unit_kobo === formatAmountInput(line.catalogItem.price_kobo);
+  const unit_kobo = hasCatalogPrice ? formatAmountInput(catalogItem.price_kobo) : line.unit_kobo;
+  return { ...line, catalogItem, unit_kobo };
 }
 
 /** Offers `catalogItem` at its price. In another unit, the supplier must work out the quantity. */
