@@ -1,5 +1,6 @@
 import { useAsyncAction } from '../hooks/useAsyncAction';
 import { usePlatform } from '../platform/PlatformContext';
+import { formatPhoneNumber } from '../utils/phone';
 import { Avatar } from './Avatar';
 import { IconButton } from './IconButton';
 import { Column, Row } from './Layout';
@@ -27,7 +28,7 @@ export function CallButton({ contact: { name, phone } }) {
   const { system } = usePlatform();
   const toast = useToast();
   const { run } = useAsyncAction(() => system.openUrl(`tel:${phone}`), {
-    onError: () => toast.showInfo(`Call ${name} on ${phone}.`),
+    onError: () => toast.showInfo(`Call ${name} on ${formatPhoneNumber(phone)}.`),
   });
   if (!phone) {
     return null;

@@ -3,6 +3,7 @@ import { z } from 'zod';
 import { useUpdateCurrentUser } from '../../api/account';
 import { useCurrentUser } from '../../auth/SessionContext';
 import { FormScreen, TextField, useZodForm } from '../../components';
+import { formatPhoneNumber } from '../../utils/phone';
 import { createTextSchema } from '../../utils/schemas';
 import { NAME_CHANGE_HINT } from './professionalCopy';
 
@@ -15,7 +16,7 @@ const profileSchema = z.object({
 export function ProfileForm({ children, ...screenProps }) {
   const { name, phone, professional_profiles: profiles } = useCurrentUser();
   const isVerified = profiles.some(profile => profile.verification === 'verified');
-  const form = useZodForm(profileSchema, { name, phone });
+  const form = useZodForm(profileSchema, { name, phone: formatPhoneNumber(phone) });
   const updateUser = useUpdateCurrentUser();
   return (
     <FormScreen form={form} onSubmit={updateUser.mutateAsync} {...screenProps}>
