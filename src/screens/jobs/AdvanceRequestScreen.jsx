@@ -72,7 +72,7 @@ function AdvanceForm({ job }) {
     >
       <Card tone="escrow" gap="xs">
         <AppText variant="label" color="escrow">
-          Available now
+          You can ask for up to
         </AppText>
         <Amount kobo={job.advance_available_kobo} variant="display" color="escrow" />
         <AppText variant="caption" color="text">

@@ -34,6 +34,15 @@ test.each([
   expect(await screen.findByRole('heading', { name: expectedHeading })).toBeOnTheScreen();
 });
 
+test('accounts for the share of a supplier who is paid from escrow', async () => {
+  await renderCheckout(
+    buildEscrow({ checkout: { ...PAID_ESCROW.checkout, amount_kobo: 2_000_000 } }),
+  );
+
+  expect(await screen.findByText('₦7,000.00')).toBeOnTheScreen();
+  expect(screen.getByText(/has its own escrow/)).toBeOnTheScreen();
+});
+
 test('polls until the payment is received', async () => {
   const { server } = await renderCheckout(buildUnpaidEscrow());
   await screen.findByText('Confirming your payment');

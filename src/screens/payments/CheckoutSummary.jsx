@@ -14,6 +14,9 @@ export function CheckoutSummary({ escrow }) {
         <>
           <DetailRow label="For the artisan" amountKobo={escrow.amount_kobo} />
           <DetailRow label="For the supplier" amountKobo={supplierKobo} />
+          <AppText variant="caption">
+            The supplier’s share has its own escrow, released when the delivery is confirmed.
+          </AppText>
         </>
       )}
       {checkout.status === 'open' && (
