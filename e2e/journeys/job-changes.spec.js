@@ -63,7 +63,7 @@ test('a paid change order joins the same escrow', async ({ api, openApp }) => {
   await upload;
   await getField(artisanPage, 'Why is it needed?').fill('The pipe in the wall has rusted through.');
   await fillLine(artisanPage, 1, { description: 'Replace the wall pipe', unitPrice: '5,000' });
-  await getButton(artisanPage, 'Send change order').click();
+  await getButton(artisanPage, 'Send to client').click();
 
   const clientPage = await openApp(client, `/jobs/${job.id}`);
   await payIntoEscrow(clientPage, 'Pay for extra work');

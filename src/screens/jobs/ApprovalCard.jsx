@@ -9,7 +9,7 @@ import { formatJobLocation } from './formatJobLocation';
 const KIND_PILLS = {
   issue: { label: "Tenant's issue", tone: 'warning' },
   quote: { label: 'Quote', tone: 'primary' },
-  change_order: { label: 'Change order', tone: 'info' },
+  change_order: { label: 'Extra work', tone: 'info' },
 };
 
 export function ApprovalCard({ approval }) {

@@ -17,7 +17,7 @@ const COPY_BY_KIND = {
     rejection: 'The artisan will see your reason and may quote again.',
   },
   change_order: {
-    noun: 'change order',
+    noun: 'extra work',
     approval: 'Nothing is paid yet. The person who paid for the job can then pay it.',
     rejection: 'The artisan will see your reason. The agreed work continues.',
   },
@@ -80,7 +80,7 @@ export function WithdrawButton({ kind, id, ...buttonProps }) {
   function confirmWithdrawal() {
     confirm({
       title: `Withdraw this ${noun}?`,
-      message: 'The client will not be able to accept it. You can then send a new one.',
+      message: 'The client will not be able to accept it. You can then send a new price.',
       confirmLabel: 'Withdraw',
       isDestructive: true,
       onConfirm: withdrawal.mutateAsync,

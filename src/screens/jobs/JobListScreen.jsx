@@ -18,19 +18,22 @@ const EMPTY_TITLES = {
 };
 
 export function JobListScreen({ route }) {
-  const { side = 'client', propertyId, unitId } = route.params ?? {};
+  const { side = 'client', propertyId, unitId, locationLabel } = route.params ?? {};
   if (side === 'professional') {
     return <ArtisanJobsScreen />;
   }
-  return <ClientJobsScreen propertyId={propertyId} unitId={unitId} />;
+  return <ClientJobsScreen propertyId={propertyId} unitId={unitId} locationLabel={locationLabel} />;
 }
 
-function ClientJobsScreen({ propertyId, unitId }) {
+function ClientJobsScreen({ propertyId, unitId, locationLabel }) {
   const navigation = useNavigation();
-  const openReport = () => navigation.navigate('ReportIssue', { propertyId, unitId });
+  const openReport = () =>
+    navigation.navigate('ReportIssue', { propertyId, unitId, locationLabel });
   const isRepairHistory = Boolean(propertyId ?? unitId);
   return (
     <Screen
+      title={isRepairHistory ? 'Repairs' : undefined}
+      subtitle={locationLabel}
       isScrollable={false}
       headerRight={
         <IconButton icon="plus" label="Report issue" variant="filled" onPress={openReport} />

@@ -65,7 +65,7 @@ test('prompts for a change order after the materials are refunded', async () => 
   const timeline = [buildJobEvent('materials_refunded', { amount_kobo: 5_000_000 })];
   const { getCurrentRoute } = await renderJobDetail(buildHiredJob({ timeline }));
 
-  await pressButton('Send a change order');
+  await pressButton('Propose the materials');
 
   expect(getCurrentRoute()).toEqual({ name: 'ChangeOrderEditor', params: { jobId: 'job-1' } });
 });

@@ -41,6 +41,18 @@ test.each([
   expect(describeJobStatus(buildJobSummary(overrides)).label).toBe(expectedLabel);
 });
 
+test('a report from a repair history names the same location', async () => {
+  const params = { propertyId: 'property-1', unitId: 'unit-1', locationLabel: 'Flat 1, Yaba' };
+  const { getCurrentRoute } = await renderScreen(JobListScreen, {
+    params,
+    responses: { 'GET /jobs': buildPage([]) },
+  });
+
+  await pressButton('Report an issue');
+
+  expect(getCurrentRoute()).toEqual({ name: 'ReportIssue', params });
+});
+
 test('lists finished jobs when that filter is chosen', async () => {
   const listJobs = ({ query }) =>
     buildPage([buildJobSummary({ title: `Job that is ${query.state}` })]);
@@ -82,9 +94,9 @@ test('approves a change order from the inbox', async () => {
   );
 
   await pressButton('Approve');
-  await pressButton('Approve change order');
+  await pressButton('Approve extra work');
 
-  expect(await screen.findByText('You approved the change order.')).toBeOnTheScreen();
+  expect(await screen.findByText('You approved the extra work.')).toBeOnTheScreen();
 });
 
 test('rejects an issue from the inbox with a reason', async () => {

@@ -5,8 +5,8 @@ import { Button, Row } from '../../components';
 /** Reports an issue on, and opens the repair history of, `unit` or else the whole `property`. */
 export function RepairButtons({ property, unit }) {
   const navigation = useNavigation();
-  const params = { propertyId: property.id, unitId: unit?.id };
   const locationLabel = unit ? `${unit.label}, ${property.address}` : property.address;
+  const params = { propertyId: property.id, unitId: unit?.id, locationLabel };
   const canReport = property.allowed_actions.includes('report_issue') && !unit?.is_archived;
   return (
     <Row align="stretch">
@@ -17,7 +17,7 @@ export function RepairButtons({ property, unit }) {
           variant="tinted"
           isCompact
           isFlexible
-          onPress={() => navigation.navigate('ReportIssue', { ...params, locationLabel })}
+          onPress={() => navigation.navigate('ReportIssue', params)}
         />
       )}
       <Button

@@ -27,9 +27,9 @@ export function ChangeOrderEditorScreen({ route, navigation }) {
       subtitle={job?.title}
       form={form}
       autosaveKey={`changeOrder:${jobId}`}
-      draftListing={{ label: 'Change order', subject: job?.title }}
-      submitLabel="Send change order"
-      successMessage="Your change order was sent."
+      draftListing={{ label: 'Extra work', subject: job?.title }}
+      submitLabel="Send to client"
+      successMessage="Sent. We will tell you when the client decides."
       onSubmit={values => createChangeOrder.mutateAsync({ id, ...values })}
       onSuccess={() => navigation.popTo('JobDetail', { jobId })}
       footer={<RunningTotal />}

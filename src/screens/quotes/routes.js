@@ -24,7 +24,7 @@ export const stackRoutes = [
   {
     name: 'ChangeOrderDetail',
     component: ChangeOrderDetailScreen,
-    title: 'Change order',
+    title: 'Extra work',
     path: 'jobs/:jobId/change-orders/:changeOrderId',
   },
 ];

@@ -120,7 +120,7 @@ function SpendBreakdown({ dimension, spendRows }) {
     ...toBreakdownRow(row),
     onPress:
       dimension === 'properties'
-        ? () => navigation.navigate('JobList', { propertyId: row.key })
+        ? () => navigation.navigate('JobList', { propertyId: row.key, locationLabel: row.label })
         : undefined,
   }));
   return (

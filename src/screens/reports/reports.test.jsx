@@ -70,7 +70,10 @@ describe('portfolio report', () => {
     await pressButton(/Balogun Court/);
 
     await waitFor(() =>
-      expect(getCurrentRoute()).toEqual({ name: 'JobList', params: { propertyId: 'property-1' } }),
+      expect(getCurrentRoute()).toEqual({
+        name: 'JobList',
+        params: { propertyId: 'property-1', locationLabel: 'Balogun Court' },
+      }),
     );
   });
 

@@ -98,7 +98,7 @@ function MarkDoneButton({ job }) {
     confirm({
       title: 'Is the work finished?',
       message: findOpenChangeOrder(job)
-        ? 'Your change order has not been paid. Finishing now withdraws it, unless the client is already paying.'
+        ? 'Your extra work has not been paid for. Finishing now withdraws it, unless the client is already paying.'
         : 'The client will be asked to check it and release your payment.',
       confirmLabel: 'Yes, it is done',
       cancelLabel: 'Not yet',

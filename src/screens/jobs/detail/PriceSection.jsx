@@ -30,7 +30,7 @@ export function PriceSection({ job }) {
               key={changeOrder.id}
               icon="playlist-plus"
               tone={tone}
-              title={`Change order ${index + 1}`}
+              title={`Extra work ${index + 1}`}
               subtitle={joinParts(formatNaira(changeOrder.total_kobo), label)}
               onPress={() => navigation.navigate('ChangeOrderDetail', params)}
             />

@@ -40,7 +40,7 @@ function listWorkLinks(job) {
       icon: 'playlist-plus',
       tone: 'primary',
       title: 'Propose extra work',
-      subtitle: 'Add it as a change order',
+      subtitle: 'The client pays before you start it',
       routeName: 'ChangeOrderEditor',
     },
     isAllowed(job, 'post_progress') && {

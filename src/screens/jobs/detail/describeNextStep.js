@@ -34,9 +34,9 @@ function describeWork(job) {
     return {
       tone: 'warning',
       title: 'The materials were refunded',
-      message: `${formatNaira(refund.amount_kobo)} went back to the client. If you still need those materials, send a change order.`,
+      message: `${formatNaira(refund.amount_kobo)} went back to the client. If you still need those materials, propose them as extra work.`,
       link: {
-        label: 'Send a change order',
+        label: 'Propose the materials',
         routeName: 'ChangeOrderEditor',
         params: { jobId: job.id },
       },
