@@ -26,7 +26,7 @@ export function holdRequests() {
   };
 }
 
-/** Resolves once the page shows text, its fonts and images are loaded and its markup is stable. */
+/** Resolves once the page shows text, its fonts, images and charts are loaded and its markup is stable. */
 export async function waitForStableMarkup() {
   const REQUIRED_STABLE_FRAME_COUNT = 4;
   let previousMarkup;
@@ -36,7 +36,8 @@ export async function waitForStableMarkup() {
     const eagerImages = [...document.images].filter(image => image.loading !== 'lazy');
     await Promise.allSettled([document.fonts.ready, ...eagerImages.map(image => image.decode())]);
     const markup = document.body.innerHTML;
-    const isStable = markup === previousMarkup && document.body.innerText !== '';
+    const isChartLoading = document.querySelector('[role=img] [role=progressbar]') !== null;
+    const isStable = markup === previousMarkup && document.body.innerText !== '' && !isChartLoading;
     stableFrameCount = isStable ? stableFrameCount + 1 : 0;
     previousMarkup = markup;
   }

@@ -1,4 +1,5 @@
 import { fillReportForm } from '../../support/reportForm';
+import { fillField } from './steps';
 
 async function fillReport(page) {
   await fillReportForm(page, { photoCount: 2 });
@@ -14,6 +15,7 @@ export const JOB_SCREENS = [
   { name: 'ReportIssue-tenant', user: 'tenant', url: '/report-issue' },
   { name: 'ReportIssue-property', user: 'landlord', url: '/report-issue', steps: ['One of my properties'] },
   { name: 'Drafts', user: 'client', url: '/report-issue', steps: [fillReport, 'Back', /^1 draft/] },
+  { name: 'Drafts-quote', user: 'artisan', url: '/jobs/{openJob.id}/new-quote', steps: [fillField('Days to finish', '3'), 'Back', 'Account', 'Drafts'] },
   { name: 'Drafts-none', user: 'newClient', url: '/drafts' },
 
   { name: 'JobsTab', user: 'client', url: '/tabs/jobs', newUser: 'newClient' },
