@@ -34,7 +34,12 @@ export function ComparisonTable({
   const width = useColumnWidth(items.length);
 
   function getCellStyle(item) {
-    return [styles.cell, { width }, isHighlighted?.(item) && styles.highlighted];
+    return [
+      styles.cell,
+      { width },
+      items.length === 1 && styles.fullWidthCell,
+      isHighlighted?.(item) && styles.highlighted,
+    ];
   }
 
   function renderEndRow(renderContent, style) {
@@ -107,6 +112,7 @@ const styles = StyleSheet.create({
     borderColor: colors.border,
     backgroundColor: colors.surface,
   },
+  fullWidthCell: { paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
   highlighted: { borderColor: colors.success },
   header: {
     gap: spacing.xs,

@@ -51,7 +51,13 @@ export function BottomSheet({ title, onClose, footer, isScrollable = true, child
           style={[styles.sheet, !isScrollable && styles.fill, { paddingBottom: insets.bottom }]}
         >
           <Row style={styles.header}>
-            <AppText role="heading" variant="heading" numberOfLines={2} isFlexible>
+            <AppText
+              role="heading"
+              variant="heading"
+              numberOfLines={2}
+              isFlexible
+              style={styles.title}
+            >
               {title}
             </AppText>
             <IconButton icon="close" label="Close" variant="plain" onPress={onClose} />
@@ -88,6 +94,7 @@ const styles = StyleSheet.create({
   },
   fill: { flex: 1 },
   header: { padding: spacing.sm, paddingLeft: spacing.lg },
+  title: { paddingVertical: spacing.sm },
   content: { gap: spacing.lg, paddingHorizontal: spacing.lg, paddingBottom: spacing.md },
   footer: { padding: spacing.lg, paddingTop: spacing.sm },
 });

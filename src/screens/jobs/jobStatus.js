@@ -16,7 +16,7 @@ const JOB_STATUSES = {
 
 // An artisan who was not hired follows their quote, not somebody else's work.
 const OWN_QUOTE_STATUSES = {
-  sent: { label: 'Quote sent', tone: 'success' },
+  sent: { label: 'Quote sent', tone: 'info' },
   declined: { label: 'Not chosen', tone: 'neutral' },
   expired: { label: 'Quote expired', tone: 'neutral' },
   withdrawn: { label: 'Quote withdrawn', tone: 'neutral' },

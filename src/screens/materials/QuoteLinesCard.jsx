@@ -1,3 +1,5 @@
+import { StyleSheet } from 'react-native';
+
 import {
   Amount,
   AppText,
@@ -22,7 +24,7 @@ export function QuoteLinesCard({ quote, children }) {
           <Row justify="space-between" isWrapping>
             <AppText variant="caption">{formatLinePrice(line)}</AppText>
             {line.in_stock ? (
-              <Amount kobo={line.total_kobo} />
+              <Amount kobo={line.total_kobo} align="right" style={styles.total} />
             ) : (
               <StatusPill label="Out of stock" tone="danger" />
             )}
@@ -36,3 +38,7 @@ export function QuoteLinesCard({ quote, children }) {
     </Card>
   );
 }
+
+const styles = StyleSheet.create({
+  total: { flexGrow: 1 },
+});

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 
 import { useCurrentUser } from '../../../auth/SessionContext';
-import { ContactRow, RowGroup } from '../../../components';
+import { ContactRow, RowGroup, Section } from '../../../components';
 
 /** The other people on the job, with a button to call each. */
 export function ContactSection({ job: { artisan, requester } }) {
@@ -17,10 +17,12 @@ export function ContactSection({ job: { artisan, requester } }) {
     return null;
   }
   return (
-    <RowGroup>
-      {rows.map(row => (
-        <ContactRow key={row.contact.id} {...row} />
-      ))}
-    </RowGroup>
+    <Section title="People">
+      <RowGroup>
+        {rows.map(row => (
+          <ContactRow key={row.contact.id} {...row} />
+        ))}
+      </RowGroup>
+    </Section>
   );
 }

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 
-import { ListRow, RowGroup } from '../../../components';
+import { ListRow, RowGroup, Section } from '../../../components';
 import { formatNaira } from '../../../utils/money';
 import { joinParts } from '../../../utils/text';
 import { ADVANCE_STATUSES } from '../advanceStatuses';
@@ -69,16 +69,18 @@ export function WorkActions({ job }) {
     return null;
   }
   return (
-    <RowGroup>
-      {links.map(({ routeName, params = { jobId: job.id }, ...rowProps }) => (
-        <ListRow
-          key={routeName}
-          aria-label={rowProps.title}
-          accessibilityHint={rowProps.subtitle}
-          onPress={() => navigation.navigate(routeName, params)}
-          {...rowProps}
-        />
-      ))}
-    </RowGroup>
+    <Section title="Manage">
+      <RowGroup>
+        {links.map(({ routeName, params = { jobId: job.id }, ...rowProps }) => (
+          <ListRow
+            key={routeName}
+            aria-label={rowProps.title}
+            accessibilityHint={rowProps.subtitle}
+            onPress={() => navigation.navigate(routeName, params)}
+            {...rowProps}
+          />
+        ))}
+      </RowGroup>
+    </Section>
   );
 }
