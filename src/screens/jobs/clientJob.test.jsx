@@ -59,7 +59,7 @@ test('sends the note of a rework request', async () => {
 test('tells a tenant that their issue is waiting for the landlord', async () => {
   await renderJobDetail(buildJob({ status: 'awaiting_owner_approval' }));
 
-  expect(await screen.findByText('Waiting for your landlord')).toBeOnTheScreen();
+  expect(await screen.findByText('Waiting for approval')).toBeOnTheScreen();
   expect(screen.queryByRole('button', { name: 'Approve' })).toBeNull();
 });
 

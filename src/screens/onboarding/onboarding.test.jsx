@@ -114,6 +114,16 @@ test('editing the service area sends no documents, which keeps the verification'
   });
 });
 
+test('a profile that was left for later is confirmed as sent for verification', async () => {
+  await renderArtisanScreen(ServiceAreaScreen, buildUser({ roles: ['artisan'] }));
+  await pressControl('checkbox', 'Plumbing');
+  await pressButton('Use my location');
+
+  await submitIdPhoto();
+
+  expect(await screen.findByText('Sent for verification.')).toBeOnTheScreen();
+});
+
 test('a radius above 50 km is refused', async () => {
   await renderArtisanScreen(ServiceAreaScreen, buildProfessionalUser());
 

@@ -36,7 +36,7 @@ export function SpendingLimitSheet({ property, onClose }) {
         <AmountField
           name="spending_limit_kobo"
           label="Limit for one job"
-          hint="Extra work counts too. Enter 0 to approve every job."
+          hint="Extra work counts too. Enter 0 to be asked about every job."
           submitsForm
         />
       )}

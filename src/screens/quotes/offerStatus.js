@@ -12,7 +12,7 @@ const APPROVAL_STATES = {
   awaiting_approver: {
     label: 'Needs approval',
     tone: 'warning',
-    message: 'Your landlord or property manager must approve this before it can be paid.',
+    message: 'The landlord or a manager must approve this before it can be paid.',
   },
   awaiting_owner: {
     label: 'Over the limit',

@@ -47,7 +47,7 @@ test('tells a tenant that a quote needs approval before it is paid', async () =>
 
   await renderJobDetail(buildQuotedJob(quote));
 
-  expect(await screen.findByText(/landlord or property manager must approve/)).toBeOnTheScreen();
+  expect(await screen.findByText(/landlord or a manager must approve/)).toBeOnTheScreen();
   expect(screen.queryByRole('button', { name: 'Accept and pay' })).toBeNull();
 });
 

@@ -78,7 +78,7 @@ function ScopeFields() {
       />
       <Notice
         title="You stay in control"
-        message="A manager and their staff keep leases and rent, and approve repairs. You see everything, and can set a spending limit on each property."
+        message="A manager and their staff record leases and rent, and approve repairs. You see everything, and can set a spending limit on each property."
       />
     </>
   );

@@ -3,7 +3,7 @@ import { formatCount } from '../../utils/text';
 export const ORG_ROLES = {
   member: {
     label: 'Member',
-    description: 'Keeps units, leases and rent, and reports issues. Cannot approve.',
+    description: 'Records units, leases and rent, and reports issues. Cannot approve.',
   },
   manager: {
     label: 'Manager',

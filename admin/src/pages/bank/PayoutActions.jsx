@@ -46,10 +46,10 @@ function ReleaseButton({ payout }) {
   const release = useReleasePayoutClaim(payout.id);
   return (
     <DecisionButton
-      label="Release"
+      label="Release claim"
       title="Return this payout to the queue?"
       message={`${payout.claimed_by.name} claimed it on ${formatDateTime(payout.claimed_at)}. Check the bank statement first: if the money has left, it will be sent twice.`}
-      confirmLabel="Release claim"
+      confirmLabel="Return to queue"
       isDestructive
       successMessage="The payout is back in the queue."
       onConfirm={() => release.mutateAsync()}

@@ -14,8 +14,8 @@ function describePendingIssue(job) {
   return {
     tone: 'warning',
     icon: 'clock-outline',
-    title: 'Waiting for your landlord',
-    message: 'Artisans can quote once your landlord or property manager approves this.',
+    title: 'Waiting for approval',
+    message: 'Artisans can quote once the landlord or a manager approves this.',
   };
 }
 
