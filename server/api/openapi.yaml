@@ -4047,7 +4047,7 @@ components:
 
     Approval:
       type: object
-      required: [id, kind, job_id, job_title, category, address, from_name, created_at]
+      required: [id, kind, job_id, job_title, category, urgency, address, from_name, created_at]
       properties:
         id:
           type: string
@@ -4057,6 +4057,7 @@ components:
         job_id: { type: string, format: uuid }
         job_title: { type: string }
         category: { $ref: '#/components/schemas/Trade' }
+        urgency: { $ref: '#/components/schemas/Urgency' }
         address: { type: string }
         unit_label: { type: string }
         from_name: { type: string }

@@ -47,7 +47,7 @@ const approverOffersSQL = `
 
 const selectApprovalsSQL = `
 	SELECT pending.id, pending.kind, pending.amount_kobo, pending.created_at,
-		jobs.id AS job_id, jobs.title AS job_title, jobs.category, jobs.address,
+		jobs.id AS job_id, jobs.title AS job_title, jobs.category, jobs.urgency, jobs.address,
 		(SELECT label FROM units WHERE id = jobs.unit_id) AS unit_label,
 		pending.from_id, (SELECT name FROM users WHERE id = pending.from_id) AS from_name
 	FROM jobs

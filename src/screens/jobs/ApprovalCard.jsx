@@ -5,6 +5,7 @@ import { formatRelativeTime } from '../../utils/dates';
 import { TRADES } from '../../utils/trades';
 import { ApproveButton, RejectButton } from './DecisionButtons';
 import { formatJobLocation } from './formatJobLocation';
+import { UrgentPill } from './JobPills';
 
 const KIND_PILLS = {
   issue: { label: "Tenant's issue", tone: 'warning' },
@@ -19,7 +20,10 @@ export function ApprovalCard({ approval }) {
   return (
     <Card gap="xs">
       <Row justify="space-between">
-        <StatusPill {...KIND_PILLS[kind]} />
+        <Row isWrapping isFlexible gap="xs">
+          <StatusPill {...KIND_PILLS[kind]} />
+          {approval.urgency === 'urgent' && <UrgentPill />}
+        </Row>
         <AppText variant="caption">{formatRelativeTime(approval.created_at)}</AppText>
       </Row>
       <ListRow

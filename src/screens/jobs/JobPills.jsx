@@ -6,9 +6,11 @@ export function JobPills({ job }) {
   return (
     <Row isWrapping isFlexible gap="xs">
       <StatusPill {...describeJobStatus(job)} />
-      {job.urgency === 'urgent' && isWorkOutstanding(job) && (
-        <StatusPill label="Urgent" tone="danger" icon="lightning-bolt" />
-      )}
+      {job.urgency === 'urgent' && isWorkOutstanding(job) && <UrgentPill />}
     </Row>
   );
+}
+
+export function UrgentPill() {
+  return <StatusPill label="Urgent" tone="danger" icon="lightning-bolt" />;
 }

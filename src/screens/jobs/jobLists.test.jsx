@@ -114,3 +114,9 @@ test('rejects an issue from the inbox with a reason', async () => {
     reason: 'Already fixed.',
   });
 });
+
+test('marks the approval of an urgent issue', async () => {
+  await renderApproval({ id: 'job-1', kind: 'issue', urgency: 'urgent' });
+
+  expect(await screen.findByText('Urgent')).toBeOnTheScreen();
+});
