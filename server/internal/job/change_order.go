@@ -19,17 +19,17 @@ import (
 const maxChangeOrdersPerJob = 20
 
 var (
-	errChangeOrderAlreadyOpen = apperror.NewConflict("change_order_already_open", "A change order is already waiting for the client. Withdraw it to send another.")
+	errChangeOrderAlreadyOpen = apperror.NewConflict("change_order_already_open", "A request for extra work is already waiting for the client. Withdraw it to send another.")
 	errPayerUnavailable       = apperror.NewConflict("payer_unavailable", "The person who paid no longer handles this property, so extra work needs a new job.")
 	errChangeOrderLimit       = apperror.NewConflict("change_order_limit_reached",
-		fmt.Sprintf("A job can have up to %d change orders.", maxChangeOrdersPerJob))
+		fmt.Sprintf("A job can have up to %d requests for extra work.", maxChangeOrdersPerJob))
 )
 
 var changeOrderKind = offerKind{
-	label:         "Change order",
+	label:         "Extra work",
 	approvedEvent: api.JobEventKindChangeOrderApproved,
 	rejectedEvent: api.JobEventKindChangeOrderRejected,
-	notFoundError: apperror.NewNotFound("change_order_not_found", "We could not find that change order."),
+	notFoundError: apperror.NewNotFound("change_order_not_found", "We could not find that extra work."),
 }
 
 // ChangeOrder is extra work on a funded job. It takes effect when it is paid into the job's escrow.

@@ -137,7 +137,7 @@ func RecordMaterialsRefund(tx *database.Session, jobID uuid.UUID, amountKobo mon
 		selectRecipients: locked.selectArtisan,
 		kind:             api.NotificationKindJob,
 		title:            "Materials were refunded",
-		body:             money.FormatNaira(amountKobo) + " went back to the client. Send a change order if you still need those materials.",
+		body:             money.FormatNaira(amountKobo) + " went back to the client. If you still need those materials, propose them as extra work.",
 		sendPush:         true,
 	})
 }

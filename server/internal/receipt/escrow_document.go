@@ -74,7 +74,7 @@ func (r escrowReceipt) addItems(table pdf.Table) {
 	offset := len(items) - lo.SumBy(r.changeOrders, func(change changeOrder) int { return change.ItemCount })
 	addItemRows(table, items[:offset])
 	for index, change := range r.changeOrders {
-		table.AddGroupTitle(fmt.Sprintf("Change order %d: %s", index+1, change.Reason))
+		table.AddGroupTitle(fmt.Sprintf("Extra work %d: %s", index+1, change.Reason))
 		addItemRows(table, items[offset:offset+change.ItemCount])
 		offset += change.ItemCount
 	}

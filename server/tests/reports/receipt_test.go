@@ -49,7 +49,7 @@ func TestReceiptShowsChangeOrdersAdvancesAndRefunds(t *testing.T) {
 
 	text := downloadReceipt(t, job.Artisan, job.Escrow.ID).ReadPDFText(t)
 
-	require.Contains(t, text, "Change order 1: The pipe inside the wall has rusted through. Plumbing work Labour 1 ₦5,000.00 ₦5,000.00 Total ₦18,000.00")
+	require.Contains(t, text, "Extra work 1: The pipe inside the wall has rusted through. Plumbing work Labour 1 ₦5,000.00 ₦5,000.00 Total ₦18,000.00")
 	require.Contains(t, text, "Advance to "+job.Artisan.Name+" ₦3,000.00")
 	require.Contains(t, text, "Refunded to "+job.Payer.Name+" ₦4,000.00")
 	require.Contains(t, text, "Released to "+job.Artisan.Name+" ₦11,000.00")
